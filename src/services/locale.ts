@@ -1,0 +1,5 @@
+import type { FormatOptions } from '../utils/formatters';
+
+export interface Locale {
+  getFormatOptions(): FormatOptions;
+}

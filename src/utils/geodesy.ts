@@ -1,0 +1,20 @@
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+const EARTH_RADIUS_METERS = 6_371_008.8;
+
+function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Returns the great-circle distance, which crosses the antimeridian when that is shorter. */
+export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
