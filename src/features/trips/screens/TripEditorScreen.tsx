@@ -1,0 +1,55 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { COVER_NAMES } from '../../../database/schema/trips';
+import { useToday } from '../../../hooks/useClock';
+import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import type { RootScreenProps } from '../../../navigation/types';
+import { useServices } from '../../../services/ServicesContext';
+import { addDays } from '../../../utils/dates';
+import { useIsTripReadOnly } from '../../subscription/hooks/useEntitlement';
+import { useUpgradePrompt } from '../../subscription/hooks/useUpgradePrompt';
+import { useSaveTrip } from '../hooks/useSaveTrip';
+import { useOptionalTrip } from '../hooks/useTripQueries';
+import { TripEditorScreenView } from './TripEditorScreen.view';
+
+export function TripEditorScreen({ navigation, route }: RootScreenProps<'TripEditor'>): ReactNode {
+  const { createId } = useServices();
+  const isNewTrip = route.params.tripId === undefined;
+  // The id is fixed when the screen opens, so a double tap on Save cannot create two trips.
+  const [tripId] = useState(() => route.params.tripId ?? createId());
+  const trip = useOptionalTrip(tripId);
+  const today = useToday();
+  const isReadOnly = useIsTripReadOnly(tripId);
+  const saveTrip = useSaveTrip(tripId);
+  const promptUpgrade = useUpgradePrompt();
+  const [isDirty, setIsDirty] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
+
+  useDiscardPrompt(isDirty && !isSaved);
+
+  // Leaving waits for the render that turns the discard prompt off.
+  useEffect(() => {
+    if (isSaved && isNewTrip) {
+      navigation.replace('Trip', { tripId });
+    } else if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isNewTrip, isSaved, navigation, tripId]);
+
+  return (
+    <TripEditorScreenView
+      title={isNewTrip ? 'New trip' : 'Edit trip'}
+      initialValues={{
+        name: trip?.name ?? '',
+        startDate: trip?.startDate ?? today,
+        endDate: trip?.endDate ?? addDays(today, 2),
+        notes: trip?.notes ?? '',
+        coverName: trip?.coverName ?? COVER_NAMES[0],
+      }}
+      isReadOnly={isReadOnly}
+      onDirtyChange={setIsDirty}
+      onSave={values => saveTrip(values, () => setIsSaved(true))}
+      onUpgrade={() => promptUpgrade({ limit: 'activeTrips', tripId })}
+      onClose={() => navigation.goBack()}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export type CanvasParams = Record<never, never>;

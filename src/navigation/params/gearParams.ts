@@ -1,0 +1,1 @@
+export type GearParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type JournalParams = Record<never, never>;

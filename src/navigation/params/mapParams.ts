@@ -1,0 +1,1 @@
+export type MapParams = Record<never, never>;

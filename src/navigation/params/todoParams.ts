@@ -1,0 +1,1 @@
+export type TodoParams = Record<never, never>;
