@@ -1,0 +1,7 @@
+import type { FakeCoreServices } from './createFakeCoreServices';
+
+export type FakeBackupServices = object;
+
+export function createFakeBackupServices(_core: FakeCoreServices): FakeBackupServices {
+  return {};
+}

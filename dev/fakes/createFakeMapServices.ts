@@ -1,0 +1,7 @@
+import type { FakeCoreServices } from './createFakeCoreServices';
+
+export type FakeMapServices = object;
+
+export function createFakeMapServices(_core: FakeCoreServices): FakeMapServices {
+  return {};
+}

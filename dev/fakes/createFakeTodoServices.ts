@@ -1,0 +1,7 @@
+import type { FakeCoreServices } from './createFakeCoreServices';
+
+export type FakeTodoServices = object;
+
+export function createFakeTodoServices(_core: FakeCoreServices): FakeTodoServices {
+  return {};
+}

@@ -1,0 +1,11 @@
+/// <reference types="expo/types/metro-require" />
+
+declare module '*.wasm' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.pmtiles' {
+  const assetId: number;
+  export default assetId;
+}
