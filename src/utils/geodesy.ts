@@ -18,3 +18,15 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
       Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
+
+/** Returns the initial bearing of the great circle: from 0 up to 360, clockwise from north. */
+export function getBearingDegrees(from: Coordinates, to: Coordinates): number {
+  const fromLat = toRadians(from.lat);
+  const toLat = toRadians(to.lat);
+  const lonDifference = toRadians(to.lon - from.lon);
+  const east = Math.sin(lonDifference) * Math.cos(toLat);
+  const north =
+    Math.cos(fromLat) * Math.sin(toLat) -
+    Math.sin(fromLat) * Math.cos(toLat) * Math.cos(lonDifference);
+  return ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360;
+}
