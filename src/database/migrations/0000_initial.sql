@@ -57,7 +57,7 @@ CREATE TABLE `group_members` (
 	`contact_id` text NOT NULL,
 	`name` text NOT NULL,
 	`phone_number` text NOT NULL,
-	PRIMARY KEY(`trip_id`, `contact_id`),
+	PRIMARY KEY(`trip_id`, `phone_number`),
 	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -95,6 +95,13 @@ CREATE TABLE `preferences` (
 	`is_backup_wifi_only` integer DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `scheduled_alerts` (
+	`todo_id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`time` text NOT NULL,
+	`timestamp` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `todo_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`trip_id` text NOT NULL,
@@ -110,6 +117,8 @@ CREATE TABLE `todo_items` (
 );
 --> statement-breakpoint
 CREATE INDEX `todo_items_trip_id` ON `todo_items` (`trip_id`,`status`,`day_date`);--> statement-breakpoint
+CREATE INDEX `todo_items_day` ON `todo_items` (`trip_id`,`day_date`,`status`);--> statement-breakpoint
+CREATE INDEX `todo_items_alert` ON `todo_items` (`alert_enabled`,`status`,`day_date`);--> statement-breakpoint
 CREATE INDEX `todo_items_waypoint_id` ON `todo_items` (`waypoint_id`);--> statement-breakpoint
 CREATE TABLE `tracks` (
 	`trip_id` text PRIMARY KEY NOT NULL,

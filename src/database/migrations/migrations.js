@@ -1,3 +1,4 @@
+// sql-hash 092660c0be2f
 // This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
 
 import journal from './meta/_journal.json';

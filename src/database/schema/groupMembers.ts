@@ -8,11 +8,12 @@ export const groupMembers = sqliteTable(
     tripId: text('trip_id')
       .notNull()
       .references(() => trips.id, { onDelete: 'cascade' }),
+    /** Valid only on the phone that added the member; elsewhere it may identify another contact. */
     contactId: text('contact_id').notNull(),
     name: text('name').notNull(),
     phoneNumber: text('phone_number').notNull(),
   },
-  table => [primaryKey({ columns: [table.tripId, table.contactId] })],
+  table => [primaryKey({ columns: [table.tripId, table.phoneNumber] })],
 );
 
 export type GroupMember = typeof groupMembers.$inferSelect;

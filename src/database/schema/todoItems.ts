@@ -2,6 +2,9 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { trips } from './trips';
 import { waypoints } from './waypoints';
 
+/** When the alert of a to-do without a `time` fires. */
+export const DEFAULT_ALERT_TIME = '08:00';
+
 export const todoItems = sqliteTable(
   'todo_items',
   {
@@ -20,6 +23,8 @@ export const todoItems = sqliteTable(
   },
   table => [
     index('todo_items_trip_id').on(table.tripId, table.status, table.dayDate),
+    index('todo_items_day').on(table.tripId, table.dayDate, table.status),
+    index('todo_items_alert').on(table.alertEnabled, table.status, table.dayDate),
     index('todo_items_waypoint_id').on(table.waypointId),
   ],
 );
