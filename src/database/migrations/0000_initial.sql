@@ -1,3 +1,21 @@
+CREATE TABLE `account_backups` (
+	`account_id` text PRIMARY KEY NOT NULL,
+	`last_success_at` integer,
+	`failure` text,
+	`used_bytes` integer,
+	`quota_bytes` integer,
+	`declined_trip_ids` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `canvas_backups` (
+	`canvas_id` text PRIMARY KEY NOT NULL,
+	`trip_id` text NOT NULL,
+	`document_id` text NOT NULL,
+	FOREIGN KEY (`canvas_id`) REFERENCES `canvases`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`trip_id`) REFERENCES `trip_backups`(`trip_id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `canvas_backups_trip_id` ON `canvas_backups` (`trip_id`);--> statement-breakpoint
 CREATE TABLE `canvas_elements` (
 	`id` text PRIMARY KEY NOT NULL,
 	`canvas_id` text NOT NULL,
@@ -95,11 +113,31 @@ CREATE TABLE `preferences` (
 	`is_backup_wifi_only` integer DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `remote_deletions` (
+	`key` text PRIMARY KEY NOT NULL,
+	`trip_id` text NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trip_backups`(`trip_id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `remote_deletions_trip_id` ON `remote_deletions` (`trip_id`);--> statement-breakpoint
 CREATE TABLE `scheduled_alerts` (
 	`todo_id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
 	`time` text NOT NULL,
 	`timestamp` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `staged_elements` (
+	`id` text NOT NULL,
+	`canvas_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`x` real NOT NULL,
+	`y` real NOT NULL,
+	`width` real NOT NULL,
+	`height` real NOT NULL,
+	`rotation` real NOT NULL,
+	`z` integer NOT NULL,
+	`payload` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `todo_items` (
@@ -125,6 +163,15 @@ CREATE TABLE `tracks` (
 	`name` text NOT NULL,
 	`points` text NOT NULL,
 	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `trip_backups` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`account_id` text NOT NULL,
+	`document_state` text DEFAULT 'changed' NOT NULL,
+	`etag` text,
+	`conflict_etag` text,
+	`pending_snapshot_id` text
 );
 --> statement-breakpoint
 CREATE TABLE `trips` (

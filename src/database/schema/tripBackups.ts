@@ -1,0 +1,19 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** A trip's cloud backup. The row outlives the trip until the remote objects are deleted. */
+export const tripBackups = sqliteTable('trip_backups', {
+  tripId: text('trip_id').primaryKey(),
+  accountId: text('account_id').notNull(),
+  /** Triggers set `changed` on every write to the trip's archived records. */
+  documentState: text('document_state', { enum: ['changed', 'uploading', 'uploaded', 'failed'] })
+    .notNull()
+    .default('changed'),
+  /** The ETag of the remote trip document that this phone last wrote or restored. */
+  etag: text('etag'),
+  /** The ETag of a remote trip document that another phone wrote. It suspends the backup. */
+  conflictEtag: text('conflict_etag'),
+  /** The `snapshotId` of an upload whose response has not arrived. */
+  pendingSnapshotId: text('pending_snapshot_id'),
+});
+
+export type TripBackup = typeof tripBackups.$inferSelect;
