@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { countRows } from '../rows';
 import { canvases, type Canvas } from '../schema/canvases';
@@ -23,4 +23,25 @@ export function countCanvases(database: Database, tripId: string): number {
 
 export function updateCanvas(database: Database, canvasId: string, changes: Partial<Canvas>): void {
   database.update(canvases).set(changes).where(eq(canvases.id, canvasId)).run();
+}
+
+export function insertCanvas(database: Database, canvas: Canvas): void {
+  database.insert(canvases).values(canvas).run();
+}
+
+export function deleteCanvas(database: Database, canvasId: string): void {
+  database.delete(canvases).where(eq(canvases.id, canvasId)).run();
+}
+
+/** Call it in the transaction of every change to what the page shows. */
+export function incrementCanvasRevision(
+  database: Database,
+  canvasId: string,
+  updatedAt: number,
+): void {
+  database
+    .update(canvases)
+    .set({ revision: sql`${canvases.revision} + 1`, updatedAt })
+    .where(eq(canvases.id, canvasId))
+    .run();
 }

@@ -1,0 +1,67 @@
+import type { CanvasElement } from './elements';
+
+/** The number of consecutive z values in one chunk. */
+const CHUNK_SIZE = 64;
+
+export interface Chunk {
+  index: number;
+  /** Ordered by z, and never empty. */
+  elements: readonly CanvasElement[];
+}
+
+/**
+ * A page's elements in chunks, ordered by z. An edit replaces only the chunks that it touches, so
+ * the cost of applying and rendering it does not grow with the page.
+ */
+export type CanvasDocument = readonly Chunk[];
+
+/** One undo step. An element that changes is in both lists, with the same id. */
+export interface Edit {
+  removed: readonly CanvasElement[];
+  added: readonly CanvasElement[];
+}
+
+function getChunkIndex(element: CanvasElement): number {
+  return Math.floor(element.z / CHUNK_SIZE);
+}
+
+export function compareByZ(first: CanvasElement, second: CanvasElement): number {
+  return first.z - second.z || (first.id < second.id ? -1 : 1);
+}
+
+export function applyEdit(document: CanvasDocument, { removed, added }: Edit): CanvasDocument {
+  const removedIds = new Set(removed.map(element => element.id));
+  const changedChunks = new Map<number, CanvasElement[]>();
+  for (const index of new Set([...removed, ...added].map(getChunkIndex))) {
+    const elements = document.find(chunk => chunk.index === index)?.elements ?? [];
+    changedChunks.set(
+      index,
+      elements.filter(element => !removedIds.has(element.id)),
+    );
+  }
+  for (const element of added) {
+    changedChunks.get(getChunkIndex(element))?.push(element);
+  }
+
+  return [
+    ...document.filter(chunk => !changedChunks.has(chunk.index)),
+    ...Array.from(changedChunks, ([index, elements]) => ({
+      index,
+      elements: elements.sort(compareByZ),
+    })),
+  ]
+    .filter(chunk => chunk.elements.length > 0)
+    .sort((first, second) => first.index - second.index);
+}
+
+export function createDocument(elements: readonly CanvasElement[]): CanvasDocument {
+  return applyEdit([], { removed: [], added: elements });
+}
+
+export function listElements(document: CanvasDocument): CanvasElement[] {
+  return document.flatMap(chunk => chunk.elements);
+}
+
+export function getNextZ(document: CanvasDocument): number {
+  return (document.at(-1)?.elements.at(-1)?.z ?? -1) + 1;
+}
