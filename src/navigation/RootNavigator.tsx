@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { OverlayHost } from '../components/modals/Overlay';
 import { IntroScreen } from '../features/auth/screens/IntroScreen';
+import { ShiftPlanScreen } from '../features/trips/screens/ShiftPlanScreen';
 import { TripEditorScreen } from '../features/trips/screens/TripEditorScreen';
 import { TripsScreen } from '../features/trips/screens/TripsScreen';
 import { usePreferences } from '../hooks/usePreferences';
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Intro" component={IntroScreen} />
         )}
         <Stack.Screen name="TripEditor" component={TripEditorScreen} />
+        <Stack.Screen name="ShiftPlan" component={ShiftPlanScreen} />
         <Stack.Screen name="Trip" component={TripTabs} getId={({ params }) => params.tripId} />
         {allRoutes
           .flatMap(routes => Object.entries(routes.screens ?? {}))

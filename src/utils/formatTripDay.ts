@@ -1,6 +1,6 @@
 import { countDaysBetween, getDayNumber, type DateRange, type IsoDate } from './dates';
 
-function formatDayCount(dayCount: number): string {
+export function formatDayCount(dayCount: number): string {
   return dayCount === 1 ? '1 day' : `${dayCount} days`;
 }
 

@@ -8,7 +8,9 @@ import { addDays } from '../../../utils/dates';
 import { useIsTripReadOnly } from '../../subscription/hooks/useEntitlement';
 import { useUpgradePrompt } from '../../subscription/hooks/useUpgradePrompt';
 import { useSaveTrip } from '../hooks/useSaveTrip';
+import { useStartDateShiftOffer } from '../hooks/useStartDateShiftOffer';
 import { useOptionalTrip } from '../hooks/useTripQueries';
+import type { TripFormValues } from '../utils/tripForm';
 import { TripEditorScreenView } from './TripEditorScreen.view';
 
 export function TripEditorScreen({ navigation, route }: RootScreenProps<'TripEditor'>): ReactNode {
@@ -20,6 +22,7 @@ export function TripEditorScreen({ navigation, route }: RootScreenProps<'TripEdi
   const today = useToday();
   const isReadOnly = useIsTripReadOnly(tripId);
   const saveTrip = useSaveTrip(tripId);
+  const offerShift = useStartDateShiftOffer(tripId);
   const promptUpgrade = useUpgradePrompt();
   const [isDirty, setIsDirty] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
@@ -35,6 +38,13 @@ export function TripEditorScreen({ navigation, route }: RootScreenProps<'TripEdi
     }
   }, [isNewTrip, isSaved, navigation, tripId]);
 
+  function handleSave(values: TripFormValues): void {
+    saveTrip(values, async () => {
+      await offerShift(trip ?? values, values);
+      setIsSaved(true);
+    });
+  }
+
   return (
     <TripEditorScreenView
       title={isNewTrip ? 'New trip' : 'Edit trip'}
@@ -47,7 +57,7 @@ export function TripEditorScreen({ navigation, route }: RootScreenProps<'TripEdi
       }}
       isReadOnly={isReadOnly}
       onDirtyChange={setIsDirty}
-      onSave={values => saveTrip(values, () => setIsSaved(true))}
+      onSave={handleSave}
       onUpgrade={() => promptUpgrade({ limit: 'activeTrips', tripId })}
       onClose={() => navigation.goBack()}
     />

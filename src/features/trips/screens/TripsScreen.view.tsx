@@ -20,7 +20,7 @@ import { groupTrips } from '../utils/tripSchedule';
 import { styles } from './TripsScreen.styles';
 
 const EMPTY_TAB_MESSAGES = {
-  upcoming: 'Nothing else planned. Tap New to start the next one.',
+  upcoming: 'Nothing else planned yet.\nTap New to start your next trip.',
   past: 'Finished trips are kept here, with their journals.',
 };
 
@@ -39,8 +39,7 @@ interface TripsScreenViewProps {
 function TripList({ trips, today, onOpenTrip, onDeleteTrip }: TripsScreenViewProps): ReactNode {
   const groups = groupTrips(trips, today);
   const [chosenTab, setChosenTab] = useState<'upcoming' | 'past'>();
-  const hasOnlyPastRows = groups.upcoming.length === 0 && groups.past.length > 0;
-  const selectedTab = chosenTab ?? (hasOnlyPastRows ? 'past' : 'upcoming');
+  const selectedTab = chosenTab ?? (groups.hero ? 'upcoming' : 'past');
   const itemProps = { today, onOpen: onOpenTrip, onDelete: onDeleteTrip };
 
   return (
