@@ -22,7 +22,10 @@ test('swiping a trip and confirming deletes it', async ({ app, page }) => {
   await app.openApp({ trips: [buildTrip()] });
   await page.getByText('Wonderland Trail').waitFor();
 
-  await app.dragFinger([340, 320, 280, 240, 200, 160].map(x => ({ x, y: 200 })));
+  await app.dragFinger(
+    [340, 320, 280, 240, 200, 160].map(x => ({ x, y: 200 })),
+    200,
+  );
   await app.tapButton('Delete Wonderland Trail');
   await app.tapButton('Delete');
 
