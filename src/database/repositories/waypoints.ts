@@ -105,6 +105,21 @@ export function moveWaypoint(database: Database, waypointId: string, targetOrder
   database.update(waypoints).set({ order }).where(eq(waypoints.id, waypointId)).run();
 }
 
+/** `orderedIds` holds the id of every waypoint of the trip. */
+export function reorderWaypoints(
+  database: Database,
+  tripId: string,
+  orderedIds: readonly string[],
+): void {
+  orderedIds.forEach((waypointId, index) => {
+    database
+      .update(waypoints)
+      .set({ order: index + 1 })
+      .where(and(eq(waypoints.tripId, tripId), eq(waypoints.id, waypointId)))
+      .run();
+  });
+}
+
 /** Deletes the waypoint and closes the gap in `order`. Linked to-dos stay and lose the link. */
 export function deleteWaypoint(database: Database, waypointId: string): DeletedWaypoint {
   const waypoint = getWaypoint(database, waypointId);
