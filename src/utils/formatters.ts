@@ -28,6 +28,8 @@ const DATE_STYLES = {
 
 type DateStyle = keyof typeof DATE_STYLES;
 
+const TWELVE_HOUR_STYLE = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' } as const;
+
 // Below this fraction of a kilometre or mile, a distance is shown in metres or feet.
 const MIN_LARGE_DISTANCE = 0.1;
 
@@ -73,9 +75,6 @@ export function createFormatters(options: FormatOptions): Formatters {
     (maximumFractionDigits: number) =>
       new Intl.NumberFormat(languageTag, { maximumFractionDigits }),
   );
-  const timeStyle: Intl.DateTimeFormatOptions = uses24HourClock
-    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 
   function formatDate(date: IsoDate, style: DateStyle): string {
     return getDateTimeFormat(DATE_STYLES[style]).format(toUtcDate(date));
@@ -132,7 +131,10 @@ export function createFormatters(options: FormatOptions): Formatters {
     unitSystem,
     formatDate,
     formatDateRange,
-    formatTime: time => getDateTimeFormat(timeStyle).format(toUtcDate('2000-01-01', time)),
+    formatTime: time =>
+      uses24HourClock
+        ? time
+        : getDateTimeFormat(TWELVE_HOUR_STYLE).format(toUtcDate('2000-01-01', time)),
     formatNumber,
     formatCount: (count, singular, plural = `${singular}s`) =>
       `${formatNumber(count)} ${count === 1 ? singular : plural}`,

@@ -33,7 +33,8 @@ export function getWallClockTime(timestamp: number, timeZone: string): WallClock
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(part => [part.type, part.value]),
   );
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes on Android can call the first hour of a day 24, despite `hourCycle`.
+  return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
 }
 
 function getOffsetMs(timestamp: number, timeZone: string): number {
