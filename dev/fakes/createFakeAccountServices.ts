@@ -1,7 +1,10 @@
 import type { FakeCoreServices } from './createFakeCoreServices';
+import { createFakeBilling, type FakeBilling } from './fakeBilling';
 
-export type FakeAccountServices = object;
+export interface FakeAccountServices {
+  billing: FakeBilling;
+}
 
-export function createFakeAccountServices(_core: FakeCoreServices): FakeAccountServices {
-  return {};
+export function createFakeAccountServices(core: FakeCoreServices): FakeAccountServices {
+  return { billing: createFakeBilling(core.device, core.clock) };
 }

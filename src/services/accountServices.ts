@@ -1,1 +1,5 @@
-export type AccountServices = object;
+import type { BillingService } from './billing';
+
+export interface AccountServices {
+  billing: BillingService;
+}

@@ -2,29 +2,17 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
-import { FREE_LIMITS } from '../utils/limits';
+import { LIMIT_DESCRIPTIONS } from '../utils/limits';
 
-const TEXTS = {
-  activeTrips: {
-    title: 'This trip is read-only',
-    message: `Free includes ${FREE_LIMITS.activeTrips} active trip. Nothing was deleted.`,
-  },
-  canvases: {
-    title: 'Later pages are read-only',
-    message: `Free includes ${FREE_LIMITS.canvases} canvases per trip. Nothing was deleted.`,
-  },
-  waypoints: {
-    title: 'Later waypoints are read-only',
-    message: `Free includes ${FREE_LIMITS.waypoints} waypoints per trip. Nothing was deleted.`,
-  },
-  linedPanels: {
-    title: 'Lined panels are read-only',
-    message: 'They need a subscription. Nothing was deleted.',
-  },
+const TITLES = {
+  activeTrips: 'This trip is read-only',
+  canvases: 'Later pages are read-only',
+  waypoints: 'Later waypoints are read-only',
+  linedPanels: 'Lined panels are read-only',
 };
 
 interface ReadOnlyBannerProps {
-  limit: keyof typeof TEXTS;
+  limit: keyof typeof TITLES;
   onUpgrade(): void;
   style?: StyleProp<ViewStyle>;
 }
@@ -34,7 +22,8 @@ export function ReadOnlyBanner({ limit, onUpgrade, style }: ReadOnlyBannerProps)
     <Banner
       tone="primary"
       icon={Lock}
-      {...TEXTS[limit]}
+      title={TITLES[limit]}
+      message={`${LIMIT_DESCRIPTIONS[limit]} Nothing was deleted.`}
       action={{ label: 'Upgrade', onPress: onUpgrade }}
       style={style}
     />

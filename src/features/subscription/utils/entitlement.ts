@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Entitlement, User } from '../../../database/schema/users';
+import type { EntitlementGrant } from '../../../services/billing';
 
-export const UNVERIFIED_GRACE_MS = 7 * millisecondsInDay;
+const UNVERIFIED_GRACE_MS = 7 * millisecondsInDay;
 
 export type EntitlementRecord = Pick<
   User,
@@ -20,4 +21,17 @@ export function getEffectiveEntitlement(record: EntitlementRecord, now: number):
   }
   const hasGraceEnded = unverifiedSince !== null && now >= unverifiedSince + UNVERIFIED_GRACE_MS;
   return hasGraceEnded ? 'free' : entitlement;
+}
+
+/** Returns the days of grace left at `now`, rounded up, or null while verification succeeds. */
+export function countRemainingGraceDays(record: EntitlementRecord, now: number): number | null {
+  if (record.unverifiedSince === null) {
+    return null;
+  }
+  const remainingMs = record.unverifiedSince + UNVERIFIED_GRACE_MS - now;
+  return Math.max(0, Math.ceil(remainingMs / millisecondsInDay));
+}
+
+export function toVerifiedRecord({ entitlement, expiresAt }: EntitlementGrant): EntitlementRecord {
+  return { entitlement, entitlementExpiresAt: expiresAt, unverifiedSince: null };
 }

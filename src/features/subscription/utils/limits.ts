@@ -6,6 +6,14 @@ export const FREE_LIMITS = { activeTrips: 1, canvases: 2, waypoints: 5 } as cons
 
 export type CountedLimit = keyof typeof FREE_LIMITS;
 
+export const LIMIT_DESCRIPTIONS: Record<Limit, string> = {
+  activeTrips: `Free includes ${FREE_LIMITS.activeTrips} active trip.`,
+  canvases: `Free includes ${FREE_LIMITS.canvases} canvases per trip.`,
+  waypoints: `Free includes ${FREE_LIMITS.waypoints} waypoints per trip.`,
+  linedPanels: 'Lined panels need a subscription.',
+  cloudBackup: 'Cloud backup needs Plus.',
+};
+
 export function isLimitLifted(entitlement: Entitlement, limit: Limit): boolean {
   return limit === 'cloudBackup' ? entitlement === 'plus' : entitlement !== 'free';
 }

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDatabase } from '../../../database/DatabaseContext';
+import { getUser, markSessionExpired } from '../../../database/repositories/users';
+import { users } from '../../../database/schema/users';
+import { useDatabaseMutation, type DatabaseMutation } from '../../../hooks/useDatabaseMutation';
+
+interface SignInPrompt {
+  /** Runs when the hiker returns to the calling screen with a valid session. */
+  onSignedIn(): void;
+}
+
+/** Returns a function that opens sign-in after an action was refused for lack of a valid session. */
+export function useSignInPrompt(): DatabaseMutation<SignInPrompt> {
+  const navigation = useNavigation();
+  const database = useDatabase();
+
+  return useDatabaseMutation<SignInPrompt>({
+    operation: 'markSessionExpired',
+    tables: [users],
+    write: markSessionExpired,
+    onWritten(_result, { onSignedIn }) {
+      const removeListener = navigation.addListener('focus', () => {
+        removeListener();
+        const { accountId, isSessionExpired } = getUser(database);
+        if (accountId !== null && !isSessionExpired) {
+          onSignedIn();
+        }
+      });
+      navigation.navigate('SignIn');
+    },
+  });
+}

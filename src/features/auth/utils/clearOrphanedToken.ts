@@ -1,0 +1,16 @@
+import type { Database } from '../../../database/database';
+import { getUser } from '../../../database/repositories/users';
+import type { CredentialStore } from '../../../services/credentialStore';
+
+/**
+ * Removes a token that has no account in the database. iOS keeps keychain items after an
+ * uninstall, and a sign-out can be interrupted.
+ */
+export async function clearOrphanedToken(
+  database: Database,
+  credentialStore: CredentialStore,
+): Promise<void> {
+  if (getUser(database).accountId === null) {
+    await credentialStore.clearToken();
+  }
+}
