@@ -1,0 +1,90 @@
+import { useRef, useState, type ReactNode } from 'react';
+import type { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { useDatabase } from '../../../database/DatabaseContext';
+import type { Canvas } from '../../../database/schema/canvases';
+import { useServices } from '../../../services/ServicesContext';
+import type { CaptureFormat } from '../../../services/viewCapture';
+import { readCanvasContent, type CanvasContent } from '../canvas/canvasContent';
+import { HiddenPage } from '../components/HiddenPage';
+import { isBlankImage } from '../utils/blankImage';
+
+interface CaptureRequest {
+  canvasId: string;
+  format: CaptureFormat;
+  /** The least width of the image. */
+  widthPx: number;
+  /** Absolute. Nothing is written there when the capture fails. */
+  outputPath: string;
+  /** Cancels a capture that is still waiting for its turn. */
+  signal?: AbortSignal;
+}
+
+/** Resolves with the canvas as it was captured, and so with the `revision` that the image shows. */
+export type CaptureCanvas = (request: CaptureRequest) => Promise<Canvas>;
+
+interface CanvasCapture {
+  captureCanvas: CaptureCanvas;
+  /** Render this before an opaque `Screen`, which hides it. */
+  captureView: ReactNode;
+}
+
+/** Captures whole pages from the database to image files, one at a time. */
+export function useCanvasCapture(): CanvasCapture {
+  const database = useDatabase();
+  const { createId, files, imageProcessor, viewCapture } = useServices();
+  const [captureView, setCaptureView] = useState<ReactNode>(null);
+  const queueRef = useRef<Promise<unknown>>(Promise.resolve());
+
+  function mountPage(content: CanvasContent, widthPx: number): Promise<View> {
+    return new Promise((resolve, reject) =>
+      setCaptureView(
+        <HiddenPage
+          key={createId()}
+          content={content}
+          widthPx={widthPx}
+          onReady={resolve}
+          onFailure={reject}
+        />,
+      ),
+    );
+  }
+
+  async function runCapture({
+    canvasId,
+    format,
+    widthPx,
+    outputPath,
+    signal,
+  }: CaptureRequest): Promise<Canvas> {
+    if (signal?.aborted) {
+      throw new Error(`the capture of canvas ${canvasId} was cancelled`);
+    }
+    const content = readCanvasContent(database, canvasId);
+    if (!content) {
+      throw new Error(`canvas ${canvasId} does not exist`);
+    }
+    const temporaryPath = await mountPage(content, widthPx)
+      .then(view => viewCapture.captureView(view, format))
+      .finally(() => setCaptureView(null));
+
+    try {
+      if (await isBlankImage(await imageProcessor.decodeFile(temporaryPath))) {
+        throw new Error(`the capture of canvas ${canvasId} at ${widthPx} px is blank`);
+      }
+      await files.copyFile(temporaryPath, outputPath);
+      return content.canvas;
+    } finally {
+      await files.remove(temporaryPath);
+    }
+  }
+
+  const captureCanvas = useLatestCallback<CaptureCanvas>(request => {
+    const capture = queueRef.current.then(() => runCapture(request));
+    // The caller receives the failure; the queue continues after it.
+    queueRef.current = capture.catch(() => {});
+    return capture;
+  });
+
+  return { captureCanvas, captureView };
+}
