@@ -1,16 +1,15 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { COVER_NAMES } from '../../../database/schema/trips';
 import { useToday } from '../../../hooks/useClock';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
-import { addDays } from '../../../utils/dates';
 import { useIsTripReadOnly } from '../../subscription/hooks/useEntitlement';
 import { useUpgradePrompt } from '../../subscription/hooks/useUpgradePrompt';
+import { useCoverPhotoPicker } from '../hooks/useCoverPhotoPicker';
 import { useSaveTrip } from '../hooks/useSaveTrip';
 import { useStartDateShiftOffer } from '../hooks/useStartDateShiftOffer';
 import { useOptionalTrip } from '../hooks/useTripQueries';
-import type { TripFormValues } from '../utils/tripForm';
+import { buildNewTripValues, toTripFormValues, type TripFormValues } from '../utils/tripForm';
 import { TripEditorScreenView } from './TripEditorScreen.view';
 
 export function TripEditorScreen({ navigation, route }: RootScreenProps<'TripEditor'>): ReactNode {
@@ -22,6 +21,7 @@ export function TripEditorScreen({ navigation, route }: RootScreenProps<'TripEdi
   const today = useToday();
   const isReadOnly = useIsTripReadOnly(tripId);
   const saveTrip = useSaveTrip(tripId);
+  const { pickedPhoto, isPicking, pickPhoto } = useCoverPhotoPicker(tripId);
   const offerShift = useStartDateShiftOffer(tripId);
   const promptUpgrade = useUpgradePrompt();
   const [isDirty, setIsDirty] = useState(false);
@@ -39,7 +39,7 @@ export function TripEditorScreen({ navigation, route }: RootScreenProps<'TripEdi
   }, [isNewTrip, isSaved, navigation, tripId]);
 
   function handleSave(values: TripFormValues): void {
-    saveTrip(values, async () => {
+    saveTrip({ values, pickedPhoto }, async () => {
       await offerShift(trip ?? values, values);
       setIsSaved(true);
     });
@@ -48,13 +48,9 @@ export function TripEditorScreen({ navigation, route }: RootScreenProps<'TripEdi
   return (
     <TripEditorScreenView
       title={isNewTrip ? 'New trip' : 'Edit trip'}
-      initialValues={{
-        name: trip?.name ?? '',
-        startDate: trip?.startDate ?? today,
-        endDate: trip?.endDate ?? addDays(today, 2),
-        notes: trip?.notes ?? '',
-        coverName: trip?.coverName ?? COVER_NAMES[0],
-      }}
+      initialValues={trip ? toTripFormValues(trip) : buildNewTripValues(today)}
+      isPickingPhoto={isPicking}
+      onPickPhoto={pickPhoto}
       isReadOnly={isReadOnly}
       onDirtyChange={setIsDirty}
       onSave={handleSave}

@@ -8,14 +8,14 @@ import { TopBar } from '../../../components/common/TopBar';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { ReadOnlyBanner } from '../../subscription/components/ReadOnlyBanner';
-import { CoverPicker } from '../components/CoverPicker';
+import { CoverPicker, type CoverPickerProps } from '../components/CoverPicker';
 import { TripCover } from '../components/TripCover';
 import { TripFormFields } from '../components/TripFormFields';
 import { tripFormSchema, type TripFormValues } from '../utils/tripForm';
 import { formatTripLength } from '../utils/tripSchedule';
 import { styles } from './TripEditorScreen.styles';
 
-interface TripEditorScreenViewProps {
+interface TripEditorScreenViewProps extends Omit<CoverPickerProps, 'control'> {
   title: string;
   initialValues: TripFormValues;
   isReadOnly: boolean;
@@ -29,6 +29,8 @@ export function TripEditorScreenView({
   title,
   initialValues,
   isReadOnly,
+  isPickingPhoto,
+  onPickPhoto,
   onDirtyChange,
   onSave,
   onUpgrade,
@@ -44,9 +46,9 @@ export function TripEditorScreenView({
     resolver: zodResolver(tripFormSchema),
     mode: 'onChange',
   });
-  const [name, startDate, endDate, coverName] = useWatch({
+  const [name, startDate, endDate, coverName, coverPhoto] = useWatch({
     control,
-    name: ['name', 'startDate', 'endDate', 'coverName'],
+    name: ['name', 'startDate', 'endDate', 'coverName', 'coverPhoto'],
   });
 
   useEffect(() => {
@@ -59,7 +61,10 @@ export function TripEditorScreenView({
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {isReadOnly && <ReadOnlyBanner limit="activeTrips" onUpgrade={onUpgrade} />}
         <View style={styles.hero}>
-          <TripCover trip={{ coverName, coverPath: null }} style={StyleSheet.absoluteFill} />
+          <TripCover
+            trip={{ coverName, coverPath: coverPhoto?.localPath ?? null }}
+            style={StyleSheet.absoluteFill}
+          />
           <PhotoScrim />
           <Text variant="title" color="onPrimary" numberOfLines={2}>
             {name.trim() || 'Your next trail'}
@@ -72,8 +77,9 @@ export function TripEditorScreenView({
         </View>
         {!isReadOnly && (
           <CoverPicker
-            coverName={coverName}
-            onSelect={value => setValue('coverName', value, { shouldDirty: true })}
+            control={control}
+            isPickingPhoto={isPickingPhoto}
+            onPickPhoto={onPickPhoto}
           />
         )}
         <TripFormFields control={control} isReadOnly={isReadOnly} />
@@ -81,6 +87,7 @@ export function TripEditorScreenView({
       {!isReadOnly && (
         <Button
           label="Save trip"
+          isDisabled={isPickingPhoto}
           onPress={handleSubmit(values => onSave(values))}
           style={styles.saveButton}
         />

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import type { TripWithCover } from '../../../database/repositories/trips';
 import { COVER_NAMES } from '../../../database/schema/trips';
+import { addDays, type IsoDate } from '../../../utils/dates';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_NOTES_LENGTH = 10_000;
@@ -18,6 +20,7 @@ export const tripFormSchema = z
     endDate: z.iso.date(),
     notes: z.string().trim().max(MAX_NOTES_LENGTH, 'Use 10,000 characters or fewer'),
     coverName: z.enum(COVER_NAMES),
+    coverPhoto: z.object({ id: z.string(), localPath: z.string() }).nullable(),
   })
   .refine(trip => trip.endDate >= trip.startDate, {
     path: ['endDate'],
@@ -25,3 +28,20 @@ export const tripFormSchema = z
   });
 
 export type TripFormValues = z.infer<typeof tripFormSchema>;
+
+export function buildNewTripValues(today: IsoDate): TripFormValues {
+  return {
+    name: '',
+    startDate: today,
+    endDate: addDays(today, 2),
+    notes: '',
+    coverName: COVER_NAMES[0],
+    coverPhoto: null,
+  };
+}
+
+export function toTripFormValues(trip: TripWithCover): TripFormValues {
+  const { name, startDate, endDate, notes, coverName, coverMediaId, coverPath } = trip;
+  const coverPhoto = coverMediaId && coverPath ? { id: coverMediaId, localPath: coverPath } : null;
+  return { name, startDate, endDate, notes, coverName, coverPhoto };
+}

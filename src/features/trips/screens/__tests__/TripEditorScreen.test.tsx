@@ -107,3 +107,15 @@ test('Retry saves the trip after a failed write', async () => {
 
   expect(listTripSummaries(database)).toMatchObject([{ name: 'Lost Coast' }]);
 });
+
+test('saves a photo from the library as the cover of a new trip', async () => {
+  const { database, files, photoLibrary } = await startNewTrip('Lost Coast');
+  photoLibrary.enqueuePhoto();
+  await pressControl('radio', 'Your own photo');
+  await screen.findByRole('radio', { name: 'Your own photo', checked: true });
+
+  await pressButton('Save trip');
+
+  const [{ coverPath }] = listTripSummaries(database);
+  expect(await files.exists(files.getDocumentPath(coverPath))).toBe(true);
+});
