@@ -6,12 +6,18 @@ import { createTestServices, type TestServices } from './createTestServices';
 
 type Name = string | RegExp;
 
+function waitForNextTask() {
+  return act(() => new Promise(resolve => setTimeout(resolve)));
+}
+
 /** Runs `action`, then lets the writes, queries and renders that it started finish. */
 export async function runAndFlush(action: () => unknown = () => {}) {
   await act(async () => {
     await action();
   });
-  await act(() => new Promise(resolve => setTimeout(resolve)));
+  await waitForNextTask();
+  // Effects run as `act` ends, and can start further writes.
+  await waitForNextTask();
 }
 
 /** Mounts the real `App` on `services`. */

@@ -39,7 +39,6 @@ export function TripEditorScreenView({
   const {
     control,
     handleSubmit,
-    setValue,
     formState: { isDirty },
   } = useForm({
     defaultValues: initialValues,
