@@ -1,1 +1,1 @@
-export type AccountParams = Record<never, never>;
+export type AccountParams = { About: undefined };

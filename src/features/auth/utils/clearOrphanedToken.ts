@@ -3,8 +3,8 @@ import { getUser } from '../../../database/repositories/users';
 import type { CredentialStore } from '../../../services/credentialStore';
 
 /**
- * Removes a token that has no account in the database. iOS keeps keychain items after an
- * uninstall, and a sign-out can be interrupted.
+ * Removes a token that has no account in the database, because iOS keeps keychain items after an
+ * uninstall.
  */
 export async function clearOrphanedToken(
   database: Database,

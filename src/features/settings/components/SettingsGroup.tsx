@@ -1,0 +1,45 @@
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/ui/Card';
+import { Text } from '../../../components/ui/Text';
+import { createStyles } from '../../../theme/createStyles';
+import { radii, spacing } from '../../../theme/tokens';
+
+interface SettingsGroupProps {
+  title?: string;
+  footnote?: string;
+  /** One child per row. */
+  children: ReactNode;
+}
+
+export function SettingsGroup({ title, footnote, children }: SettingsGroupProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.group}>
+      {title !== undefined && (
+        <Text role="heading" variant="detailStrong" color="label" style={styles.text}>
+          {title}
+        </Text>
+      )}
+      <Card style={styles.card}>
+        {Children.toArray(children).map((row, index) => (
+          <View key={index} style={index > 0 && styles.divider}>
+            {row}
+          </View>
+        ))}
+      </Card>
+      {footnote !== undefined && (
+        <Text variant="caption" color="muted" style={styles.text}>
+          {footnote}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  group: { gap: spacing.sm },
+  text: { paddingHorizontal: spacing.xs },
+  card: { paddingVertical: spacing.xs, borderRadius: radii.xl },
+  divider: { borderTopWidth: 1, borderColor: colors.raised },
+}));

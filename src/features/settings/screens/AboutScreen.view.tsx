@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Logo } from '../../../components/common/Logo';
+import { Screen } from '../../../components/common/Screen';
+import { TopBar } from '../../../components/common/TopBar';
+import { Text } from '../../../components/ui/Text';
+import { CreditRow } from '../components/CreditRow';
+import { SettingsGroup } from '../components/SettingsGroup';
+import { CREDIT_SECTIONS } from '../utils/credits';
+import { styles } from './AboutScreen.styles';
+
+interface AboutScreenViewProps {
+  version: string;
+  onOpenUrl(url: string): void;
+  onBack(): void;
+}
+
+export function AboutScreenView({ version, onOpenUrl, onBack }: AboutScreenViewProps): ReactNode {
+  return (
+    <Screen background="page">
+      <TopBar title="About" onBack={onBack} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.header}>
+          <Logo size={72} />
+          <Text variant="title" style={styles.appName}>
+            Ridgenote
+          </Text>
+          <Text variant="detail" color="muted" selectable>
+            Version {version}
+          </Text>
+        </View>
+        {CREDIT_SECTIONS.map(({ title, footnote, credits }) => (
+          <SettingsGroup key={title} title={title} footnote={footnote}>
+            {credits.map(credit => (
+              <CreditRow key={credit.title} credit={credit} onOpenUrl={onOpenUrl} />
+            ))}
+          </SettingsGroup>
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}
