@@ -1,3 +1,4 @@
+import { AlertsTask } from '../../features/todos/components/AlertsTask';
 import type { FeatureRoutes } from './featureRoutes';
 
-export const todoRoutes: FeatureRoutes = {};
+export const todoRoutes: FeatureRoutes = { tasks: [AlertsTask] };

@@ -1,0 +1,8 @@
+import { useAlertNavigation } from '../hooks/useAlertNavigation';
+import { useAlertReconciler } from '../hooks/useAlertReconciler';
+
+export function AlertsTask(): null {
+  useAlertReconciler();
+  useAlertNavigation();
+  return null;
+}
