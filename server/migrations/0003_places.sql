@@ -1,0 +1,28 @@
+CREATE EXTENSION IF NOT EXISTS cube;
+
+-- The distance between unit vectors sorts like the great-circle distance, also across the
+-- antimeridian and near the poles.
+CREATE FUNCTION to_unit_vector(lat double precision, lon double precision) RETURNS cube
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN cube(ARRAY[cosd(lat) * cosd(lon), cosd(lat) * sind(lon), sind(lat)]);
+
+CREATE TABLE places (
+  id text COLLATE "C" PRIMARY KEY,
+  name text NOT NULL,
+  kind text NOT NULL,
+  region text,
+  lat double precision NOT NULL,
+  lon double precision NOT NULL,
+  elevation_meters double precision,
+  population double precision,
+  location cube NOT NULL GENERATED ALWAYS AS (to_unit_vector(lat, lon)) STORED,
+  -- The normalized name, and every prefix of each of its words.
+  search_name text COLLATE "C" NOT NULL,
+  prefixes tsvector NOT NULL
+);
+CREATE INDEX places_search_name ON places (search_name);
+CREATE INDEX places_prefixes ON places USING gin (prefixes);
+CREATE INDEX places_location_prefixes ON places USING gist (location, prefixes);
+
+-- The vocabulary for typo correction.
+CREATE TABLE place_words (word text COLLATE "C" PRIMARY KEY);

@@ -1,0 +1,74 @@
+import type { Queryable } from './database';
+import type { Coordinates, Place } from './places';
+
+// Up to this many matches are sorted; for more, a nearest-neighbor scan is faster.
+const MAX_SORTED_MATCH_COUNT = 1000;
+
+const MATCH_COLUMNS = `id, name, kind, region, lat, lon, elevation_meters AS "elevationMeters",
+  population, search_name AS "searchName"`;
+// In each query, $2 and $3 are the center. Without one, every distance is null.
+const DISTANCE = 'location <-> to_unit_vector($2, $3)';
+const KIND_RANK = "CASE kind WHEN 'other' THEN 2 WHEN 'town' THEN 1 ELSE 0 END";
+const PROMINENCE = 'population DESC NULLS LAST, elevation_meters DESC NULLS LAST, id';
+
+export interface PlaceMatch extends Place {
+  searchName: string;
+}
+
+interface SearchOptions {
+  center: Coordinates | undefined;
+  limit: number;
+}
+
+/** Returns the places that have one of `searchNames`: natural features, then towns. */
+export function findPlacesByName(
+  database: Queryable,
+  searchNames: string[],
+  { center, limit }: SearchOptions,
+): Promise<PlaceMatch[]> {
+  return database.query(
+    `SELECT ${MATCH_COLUMNS} FROM places WHERE search_name = ANY($1)
+     ORDER BY ${KIND_RANK}, ${DISTANCE}, ${PROMINENCE} LIMIT $4`,
+    [searchNames, center?.lat, center?.lon, limit],
+  );
+}
+
+/** Returns the matches of `tsquery` nearest to `center`, or prominent ones without a center. */
+export async function findPlacesByPrefixes(
+  database: Queryable,
+  tsquery: string,
+  { center, limit }: SearchOptions,
+): Promise<PlaceMatch[]> {
+  const values = [tsquery, center?.lat, center?.lon, limit];
+  // MATERIALIZED hides the LIMIT from the planner, which would otherwise scan the whole table for
+  // common words that never occur together. Rows past the LIMIT are still not read.
+  const sortedMatches = await database.query<PlaceMatch & { isTruncated: boolean }>(
+    `WITH matches AS MATERIALIZED (SELECT * FROM places WHERE prefixes @@ $1::tsquery)
+     SELECT ${MATCH_COLUMNS}, count(*) OVER () > ${MAX_SORTED_MATCH_COUNT} AS "isTruncated"
+     FROM (SELECT * FROM matches LIMIT ${MAX_SORTED_MATCH_COUNT + 1}) AS candidates
+     ORDER BY ${DISTANCE}, ${KIND_RANK}, ${PROMINENCE} LIMIT $4`,
+    values,
+  );
+  if (!center || !sortedMatches[0]?.isTruncated) {
+    return sortedMatches;
+  }
+  return database.query(
+    `SELECT ${MATCH_COLUMNS} FROM places WHERE prefixes @@ $1::tsquery
+     ORDER BY ${DISTANCE} LIMIT $4`,
+    values,
+  );
+}
+
+/** Returns those of `candidates` with which a word of some place name starts. */
+export function findKnownPrefixes(
+  database: Queryable,
+  candidates: string[],
+): Promise<{ prefix: string; isWholeWord: boolean }[]> {
+  return database.query(
+    `SELECT prefix, word = prefix AS "isWholeWord"
+     FROM unnest($1::text[]) AS prefix,
+       LATERAL (SELECT word FROM place_words WHERE word >= prefix ORDER BY word LIMIT 1) AS next_word
+     WHERE starts_with(word, prefix)`,
+    [candidates],
+  );
+}
