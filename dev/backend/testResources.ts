@@ -1,0 +1,45 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createCodeHasher } from '../../server/src/auth/secrets';
+import { createDatabase } from '../../server/src/database/database';
+import type { Dependencies } from '../../server/src/dependencies';
+import { createSmtpMailer } from '../../server/src/mail/smtpMailer';
+import { openDirectoryMediaStore } from '../../server/src/media/directoryMediaStore';
+import { createTemporaryDatabase } from './devDatabases';
+import { startSmtpListener, TEST_MAIL_FROM, type SmtpListener } from './smtpListener';
+
+/** An empty database, an SMTP listener and a media directory, which `dispose` removes. */
+export interface TestResources {
+  databaseUrl: string;
+  smtp: SmtpListener;
+  mediaDirectory: string;
+  /** The production implementations, connected to these resources. */
+  dependencies: Dependencies;
+  dispose(): Promise<void>;
+}
+
+export async function createTestResources(getNow = (): Date => new Date()): Promise<TestResources> {
+  const temporaryDatabase = await createTemporaryDatabase();
+  const database = createDatabase(temporaryDatabase.url);
+  const smtp = await startSmtpListener();
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'ridgenote-test-media-'));
+  return {
+    databaseUrl: temporaryDatabase.url,
+    smtp,
+    mediaDirectory,
+    dependencies: {
+      database,
+      mailer: createSmtpMailer(smtp.url, TEST_MAIL_FROM),
+      mediaStore: await openDirectoryMediaStore(mediaDirectory),
+      hashCode: createCodeHasher(),
+      getNow,
+    },
+    async dispose() {
+      await smtp.close();
+      await database.close();
+      await temporaryDatabase.drop();
+      await rm(mediaDirectory, { recursive: true, force: true });
+    },
+  };
+}
