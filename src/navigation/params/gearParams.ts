@@ -1,1 +1,1 @@
-export type GearParams = Record<never, never>;
+export type GearParams = { GearImport: { tripId: string } };

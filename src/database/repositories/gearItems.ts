@@ -1,0 +1,68 @@
+import { count, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import type { Database } from '../database';
+import { insertRows } from '../rows';
+import { gearItems, type GearItem } from '../schema/gearItems';
+import { mediaAssets } from '../schema/mediaAssets';
+import { trips } from '../schema/trips';
+import type { TripWithCover } from './trips';
+
+export type GearSourceTrip = Pick<
+  TripWithCover,
+  'id' | 'name' | 'startDate' | 'endDate' | 'coverName' | 'coverPath'
+> & { itemCount: number };
+
+/** Returns the trip's gear by required date, then category, then name. */
+export function listGearItems(database: Database, tripId: string): GearItem[] {
+  return database
+    .select()
+    .from(gearItems)
+    .where(eq(gearItems.tripId, tripId))
+    .orderBy(gearItems.requiredDate, gearItems.category, sql`${gearItems.name} COLLATE NOCASE`)
+    .all();
+}
+
+/** Returns the trips other than `targetTripId` that have gear, latest start first. */
+export function listGearSourceTrips(database: Database, targetTripId: string): GearSourceTrip[] {
+  return database
+    .select({
+      id: trips.id,
+      name: trips.name,
+      startDate: trips.startDate,
+      endDate: trips.endDate,
+      coverName: trips.coverName,
+      coverPath: mediaAssets.localPath,
+      itemCount: count(),
+    })
+    .from(trips)
+    .innerJoin(gearItems, eq(gearItems.tripId, trips.id))
+    .leftJoin(mediaAssets, eq(mediaAssets.id, trips.coverMediaId))
+    .where(ne(trips.id, targetTripId))
+    .groupBy(trips.id)
+    .orderBy(desc(trips.startDate))
+    .all();
+}
+
+export function insertGearItems(database: Database, items: readonly GearItem[]): void {
+  insertRows(database, gearItems, items);
+}
+
+/** Inserts `item`, or replaces the row that has its id. */
+export function saveGearItem(database: Database, item: GearItem): void {
+  database
+    .insert(gearItems)
+    .values(item)
+    .onConflictDoUpdate({ target: gearItems.id, set: item })
+    .run();
+}
+
+export function updateGearItems(
+  database: Database,
+  itemIds: readonly string[],
+  changes: Partial<GearItem>,
+): void {
+  database.update(gearItems).set(changes).where(inArray(gearItems.id, itemIds)).run();
+}
+
+export function deleteGearItems(database: Database, itemIds: readonly string[]): void {
+  database.delete(gearItems).where(inArray(gearItems.id, itemIds)).run();
+}
