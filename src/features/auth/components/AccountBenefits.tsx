@@ -9,9 +9,9 @@ import { Text } from '../../../components/ui/Text';
 import { spacing } from '../../../theme/tokens';
 
 const BENEFITS = [
-  { icon: BadgeCheck, text: 'Your subscription follows you to a new phone' },
-  { icon: CloudUpload, text: 'With Plus, your trips and photos are backed up' },
-  { icon: Smartphone, text: 'The trips on this phone stay as they are' },
+  { icon: BadgeCheck, text: 'Your subscription on any phone' },
+  { icon: CloudUpload, text: 'Cloud backup with Plus' },
+  { icon: Smartphone, text: 'Your trips stay on this phone too' },
 ];
 
 export function AccountBenefits(): ReactNode {

@@ -1,63 +1,47 @@
-import { useState, type ReactNode } from 'react';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
+import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
-import { TextField } from '../../../components/ui/TextField';
 import { useTheme } from '../../../theme/ThemeContext';
-import { spacing, typography } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
 import { useCountdown } from '../hooks/useCountdown';
-import type { SentCode, SignInRequest } from '../hooks/useSignIn';
+import type { SentCode, SignInRequestType } from '../hooks/useSignIn';
 import type { SignInFailure } from '../utils/signInFailure';
-import {
-  CODE_LENGTH,
-  CODE_LIFETIME_MS,
-  extractCode,
-  formatCountdown,
-  RESEND_DELAY_MS,
-} from '../utils/signInForm';
+import { CODE_LIFETIME_MS, formatCountdown, RESEND_DELAY_MS } from '../utils/signInForm';
+import { CodeField } from './CodeField';
 import { SignInFailureBanner } from './SignInFailureBanner';
 import { SignInStep } from './SignInStep';
 
-interface CodeStepProps {
+export interface CodeStepProps {
   sentCode: SentCode;
-  pendingRequestType: SignInRequest['type'] | null;
+  code: string;
+  pendingRequestType: SignInRequestType | null;
   failure: SignInFailure | null;
-  onSendRequest(request: SignInRequest): void;
+  onSendCode(email: string): void;
+  onChangeCode(text: string): void;
   onRetry(): void;
-  onEditCode(): void;
   onEditEmail(): void;
 }
 
 export function CodeStep({
   sentCode: { email, sentAt },
+  code,
   pendingRequestType,
   failure,
-  onSendRequest,
+  onSendCode,
+  onChangeCode,
   onRetry,
-  onEditCode,
   onEditEmail,
 }: CodeStepProps): ReactNode {
   const { colors } = useTheme();
-  const [code, setCode] = useState('');
   const secondsToExpiry = useCountdown(sentAt + CODE_LIFETIME_MS);
   const secondsToResend = useCountdown(sentAt + RESEND_DELAY_MS);
+  const isVerifying = pendingRequestType === 'verifyCode';
   const isExpired = secondsToExpiry === 0 || failure?.reason === 'expiredCode';
   const wrongCodeError =
     failure?.reason === 'wrongCode' ? 'That code isn’t right. Check the latest email.' : undefined;
-
-  function handleChangeText(text: string): void {
-    const nextCode = extractCode(text);
-    // Ignoring input keeps the keyboard open; making the field read-only would close it.
-    if (pendingRequestType !== null || nextCode === code) {
-      return;
-    }
-    setCode(nextCode);
-    if (nextCode.length === CODE_LENGTH) {
-      onSendRequest({ type: 'verifyCode', email, code: nextCode });
-    } else {
-      onEditCode();
-    }
-  }
 
   return (
     <SignInStep
@@ -68,62 +52,45 @@ export function CodeStep({
         </>
       }
     >
-      <TextField
-        label="Code"
-        value={code}
-        onChangeText={handleChangeText}
+      <CodeField
+        code={code}
         error={isExpired ? 'That code has expired. Send a new one.' : wrongCodeError}
-        autoFocus
-        selectTextOnFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        inputStyle={styles.input}
-        trailing={
-          <View style={styles.status}>
-            {pendingRequestType === 'verifyCode' ? (
-              <ActivityIndicator aria-label="Checking the code" color={colors.primary} />
-            ) : (
-              <Text
-                variant="detailStrong"
-                color={isExpired ? 'danger' : 'muted'}
-                style={styles.countdown}
-              >
-                {isExpired ? 'Expired' : `${formatCountdown(secondsToExpiry)} left`}
-              </Text>
-            )}
-          </View>
-        }
+        onChangeText={onChangeCode}
       />
+      {!isExpired && (
+        <View style={styles.status}>
+          {isVerifying ? (
+            <ActivityIndicator aria-hidden color={colors.primary} />
+          ) : (
+            <Icon icon={Timer} color="label" size={16} />
+          )}
+          <Text variant="detailStrong" color="label" style={styles.countdown}>
+            {isVerifying ? 'Checking the code' : `Expires in ${formatCountdown(secondsToExpiry)}`}
+          </Text>
+        </View>
+      )}
       {failure && <SignInFailureBanner failure={failure} onRetry={onRetry} />}
-      <View style={styles.actions}>
-        <Button
-          variant={isExpired ? 'primary' : 'secondary'}
-          label={
-            secondsToResend > 0
-              ? `Send a new code in ${formatCountdown(secondsToResend)}`
-              : 'Send a new code'
-          }
-          isDisabled={secondsToResend > 0}
-          isLoading={pendingRequestType === 'sendCode'}
-          onPress={() => onSendRequest({ type: 'sendCode', email })}
-        />
-        <Button variant="link" size="small" label="Use a different email" onPress={onEditEmail} />
+      <View style={styles.resend}>
+        {secondsToResend > 0 ? (
+          <Text variant="detail" color="muted" align="center" style={styles.countdown}>
+            {`No email? Look in your spam folder.\nYou can send a new code in ${formatCountdown(secondsToResend)}.`}
+          </Text>
+        ) : (
+          <Button
+            variant={isExpired ? 'primary' : 'secondary'}
+            label="Send a new code"
+            isLoading={pendingRequestType === 'sendCode'}
+            onPress={() => onSendCode(email)}
+          />
+        )}
       </View>
-      <Text variant="caption" color="muted" align="center">
-        No email? Look in your spam folder.
-      </Text>
+      <Button variant="link" size="small" label="Use a different email" onPress={onEditEmail} />
     </SignInStep>
   );
 }
 
 const styles = StyleSheet.create({
-  input: {
-    fontFamily: typography.title.fontFamily,
-    fontSize: typography.title.fontSize,
-    fontVariant: ['tabular-nums'],
-    letterSpacing: spacing.sm,
-  },
-  status: { paddingRight: spacing.lg },
+  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   countdown: { fontVariant: ['tabular-nums'] },
-  actions: { gap: spacing.xs },
+  resend: { minHeight: sizes.control, justifyContent: 'center', marginBottom: -spacing.sm },
 });

@@ -10,7 +10,7 @@ const RETRYABLE_FAILURES: Partial<Record<SignInFailureReason, { title: string; m
   {
     mailUnavailable: {
       title: 'We couldn’t send the email',
-      message: 'The problem is on our side. Try again in a moment.',
+      message: 'The problem is on our side.',
     },
     timeout: {
       title: 'This is taking too long',
@@ -18,11 +18,11 @@ const RETRYABLE_FAILURES: Partial<Record<SignInFailureReason, { title: string; m
     },
     unreachable: {
       title: 'Couldn’t reach Ridgenote',
-      message: 'Signing in needs internet. Your trips work without it.',
+      message: 'Signing in needs internet.',
     },
     unexpected: {
       title: 'Couldn’t sign you in',
-      message: 'Something went wrong. Try again in a moment.',
+      message: 'Try again in a moment.',
     },
   };
 

@@ -9,24 +9,29 @@ import { users } from '../../../database/schema/users';
 import { refreshQueries } from '../../../hooks/queryClient';
 import { useServices } from '../../../services/ServicesContext';
 import { toSignInFailure, type SignInFailure } from '../utils/signInFailure';
-import { RESEND_DELAY_MS } from '../utils/signInForm';
+import { CODE_LENGTH, getNextCode, RESEND_DELAY_MS } from '../utils/signInForm';
 
 export interface SentCode {
   email: string;
   sentAt: number;
 }
 
-export type SignInRequest =
+type SignInRequest =
   { type: 'sendCode'; email: string } | { type: 'verifyCode'; email: string; code: string };
 
+export type SignInRequestType = SignInRequest['type'];
+
 interface SignInFlow {
-  /** The code to enter, or null at the email step. */
+  /** Null at the email step. */
   sentCode: SentCode | null;
-  pendingRequestType: SignInRequest['type'] | null;
+  /** The digits entered so far. */
+  enteredCode: string;
+  pendingRequestType: SignInRequestType | null;
   failure: SignInFailure | null;
-  sendRequest(request: SignInRequest): void;
+  requestCode(email: string): void;
+  /** Submits the code once it is complete. */
+  changeCode(text: string): void;
   retryRequest(): void;
-  clearFailure(): void;
   editEmail(): void;
 }
 
@@ -37,6 +42,7 @@ export function useSignIn(onSignedIn: () => void): SignInFlow {
   const queryClient = useQueryClient();
   const [lastSentCode, setLastSentCode] = useState<SentCode | null>(null);
   const [isEditingEmail, setIsEditingEmail] = useState(true);
+  const [enteredCode, setEnteredCode] = useState('');
   // A code works only once, so a retry after its verification must reuse the token.
   const issuedToken = useRef<string | null>(null);
 
@@ -46,6 +52,7 @@ export function useSignIn(onSignedIn: () => void): SignInFlow {
     if (!isLastCodeRecent) {
       await requestSignInCode(httpClient, email);
       issuedToken.current = null;
+      setEnteredCode('');
       setLastSentCode({ email, sentAt: clock.getNow() });
     }
     setIsEditingEmail(false);
@@ -80,25 +87,37 @@ export function useSignIn(onSignedIn: () => void): SignInFlow {
     }
   }
 
-  function clearFailure(): void {
-    if (mutation.isError) {
+  function changeCode(text: string): void {
+    const code = getNextCode(enteredCode, text);
+    // Ignoring input keeps the keyboard open; making the field read-only would close it.
+    if (mutation.isPending || code === enteredCode) {
+      return;
+    }
+    setEnteredCode(code);
+    if (lastSentCode && code.length === CODE_LENGTH) {
+      sendRequest({ type: 'verifyCode', email: lastSentCode.email, code });
+    } else {
       mutation.reset();
     }
   }
 
   return {
     sentCode: isEditingEmail ? null : lastSentCode,
+    enteredCode,
     pendingRequestType: mutation.isPending ? mutation.variables.type : null,
     failure: mutation.isError ? toSignInFailure(mutation.error) : null,
-    sendRequest,
+    requestCode: email => sendRequest({ type: 'sendCode', email }),
+    changeCode,
     retryRequest() {
       if (mutation.isError) {
         sendRequest(mutation.variables);
       }
     },
-    clearFailure,
     editEmail() {
-      clearFailure();
+      if (mutation.isError) {
+        mutation.reset();
+      }
+      setEnteredCode('');
       setIsEditingEmail(true);
     },
   };

@@ -13,9 +13,10 @@ const meta = {
   args: {
     initialEmail: email,
     sentCode: null,
+    code: '482913',
     pendingRequestType: null,
     failure: null,
-    ...createCallbacks('onSendRequest', 'onRetry', 'onEditCode', 'onEditEmail', 'onClose'),
+    ...createCallbacks('onSendCode', 'onRetry', 'onChangeCode', 'onEditEmail', 'onClose'),
   },
 } satisfies Meta<typeof SignInScreenView>;
 
@@ -34,7 +35,7 @@ export const RateLimited: Story = {
   args: { failure: { reason: 'rateLimited', retryAfterSeconds: 840 } },
 };
 
-export const CodeSent: Story = { args: { sentCode: { email, sentAt: NOW } } };
+export const CodeSent: Story = { args: { sentCode: { email, sentAt: NOW }, code: '482' } };
 
 export const Verifying: Story = { args: { sentCode, pendingRequestType: 'verifyCode' } };
 
@@ -46,6 +47,7 @@ export const Timeout: Story = { args: { sentCode, failure: { reason: 'timeout' }
 
 export const LongText: Story = {
   args: {
+    code: '',
     sentCode: {
       ...sentCode,
       email: 'maximiliane.featherstonehaugh@alumni.mountain-university.example.org',

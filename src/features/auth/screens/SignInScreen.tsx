@@ -19,11 +19,12 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
     <SignInScreenView
       initialEmail={email ?? ''}
       sentCode={flow.sentCode}
+      code={flow.enteredCode}
       pendingRequestType={flow.pendingRequestType}
       failure={flow.failure}
-      onSendRequest={flow.sendRequest}
+      onSendCode={flow.requestCode}
       onRetry={flow.retryRequest}
-      onEditCode={flow.clearFailure}
+      onChangeCode={flow.changeCode}
       onEditEmail={flow.editEmail}
       onClose={() => navigation.goBack()}
     />

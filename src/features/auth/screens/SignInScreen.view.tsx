@@ -8,26 +8,19 @@ import { Button } from '../../../components/ui/Button';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { AccountBenefits } from '../components/AccountBenefits';
-import { CodeStep } from '../components/CodeStep';
+import { CodeStep, type CodeStepProps } from '../components/CodeStep';
 import { SignInFailureBanner } from '../components/SignInFailureBanner';
 import { SignInStep } from '../components/SignInStep';
-import type { SentCode, SignInRequest } from '../hooks/useSignIn';
-import type { SignInFailure } from '../utils/signInFailure';
+import type { SentCode } from '../hooks/useSignIn';
 import { emailFormSchema } from '../utils/signInForm';
 import { styles } from './SignInScreen.styles';
 
 const STEP_COUNT = 2;
 
-interface SignInScreenViewProps {
+interface SignInScreenViewProps extends Omit<CodeStepProps, 'sentCode'> {
   initialEmail: string;
   /** Null shows the email step. */
   sentCode: SentCode | null;
-  pendingRequestType: SignInRequest['type'] | null;
-  failure: SignInFailure | null;
-  onSendRequest(request: SignInRequest): void;
-  onRetry(): void;
-  onEditCode(): void;
-  onEditEmail(): void;
   onClose(): void;
 }
 
@@ -37,13 +30,13 @@ export function SignInScreenView({
   onClose,
   ...stepProps
 }: SignInScreenViewProps): ReactNode {
-  const { pendingRequestType, failure, onSendRequest, onEditEmail } = stepProps;
+  const { pendingRequestType, failure, onSendCode, onEditEmail } = stepProps;
   // The form outlives its step, so the address is still there after going back from the code.
   const { control, handleSubmit } = useForm({
     defaultValues: { email: initialEmail },
     resolver: zodResolver(emailFormSchema),
   });
-  const submitEmail = handleSubmit(({ email }) => onSendRequest({ type: 'sendCode', email }));
+  const submitEmail = handleSubmit(({ email }) => onSendCode(email));
   const stepNumber = sentCode ? 2 : 1;
 
   return (
@@ -60,7 +53,7 @@ export function SignInScreenView({
         />
       </View>
       {sentCode ? (
-        <CodeStep key={sentCode.sentAt} sentCode={sentCode} {...stepProps} />
+        <CodeStep sentCode={sentCode} {...stepProps} />
       ) : (
         <SignInStep
           title="What’s your email?"

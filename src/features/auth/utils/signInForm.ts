@@ -17,9 +17,14 @@ export const emailFormSchema = z.object({
     .pipe(z.email('Enter an address like name@example.com')),
 });
 
-/** Returns the code's digits from typed or pasted text, such as "123 456". */
-export function extractCode(text: string): string {
-  return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+/**
+ * Returns the code after its field changes to `text`, which may be pasted, such as "123 456".
+ * Input after a complete code starts a new one, so a wrong code need not be erased first.
+ */
+export function getNextCode(currentCode: string, text: string): string {
+  const digits = text.replace(/\D/g, '');
+  const isRestart = currentCode.length === CODE_LENGTH && digits.length > CODE_LENGTH;
+  return (isRestart ? digits.replace(currentCode, '') : digits).slice(0, CODE_LENGTH);
 }
 
 /** Formats `totalSeconds` as `m:ss`. */

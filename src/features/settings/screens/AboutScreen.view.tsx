@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '../../../components/common/Logo';
 import { Screen } from '../../../components/common/Screen';
 import { TopBar } from '../../../components/common/TopBar';
 import { Text } from '../../../components/ui/Text';
+import { spacing } from '../../../theme/tokens';
 import { CreditRow } from '../components/CreditRow';
 import { SettingsGroup } from '../components/SettingsGroup';
 import { CREDIT_SECTIONS } from '../utils/credits';
@@ -16,10 +18,13 @@ interface AboutScreenViewProps {
 }
 
 export function AboutScreenView({ version, onOpenUrl, onBack }: AboutScreenViewProps): ReactNode {
+  const insets = useSafeAreaInsets();
   return (
-    <Screen background="page">
+    <Screen background="page" edges={['top']}>
       <TopBar title="About" onBack={onBack} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
         <View style={styles.header}>
           <Logo size={72} />
           <Text variant="title" style={styles.appName}>

@@ -2,5 +2,5 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
 });

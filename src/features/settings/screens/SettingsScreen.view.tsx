@@ -8,12 +8,14 @@ import NotepadText from 'lucide-react-native/icons/notepad-text';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../../components/common/Screen';
 import { TopBar } from '../../../components/common/TopBar';
 import { ProgressDialog } from '../../../components/modals/ProgressDialog';
 import { ListRow } from '../../../components/ui/ListRow';
 import type { Preferences } from '../../../database/schema/preferences';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../theme/tokens';
 import {
   describeStatus,
   type SubscriptionStatus,
@@ -68,13 +70,16 @@ export function SettingsScreenView({
   onDeleteAccount,
   onBack,
 }: SettingsScreenViewProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const formatters = useFormatters();
   const { formatDistance, formatWeight } = formatters;
 
   return (
-    <Screen background="page">
+    <Screen background="page" edges={['top']}>
       <TopBar title="Settings" onBack={onBack} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
         <SettingsGroup>
           <AccountSummary
             email={email}

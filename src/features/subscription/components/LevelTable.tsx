@@ -73,7 +73,7 @@ function formatPrice(levels: readonly LevelOffer[], level: ColumnLevel): string 
   if (!offer) {
     return '';
   }
-  return offer.monthlyPrice === null ? 'Not on sale' : `${offer.monthlyPrice}/mo`;
+  return offer.monthlyPrice === null ? 'Not on sale' : `${offer.monthlyPrice} /mo`;
 }
 
 /** The columns have fixed widths, so their text has a bounded scale. */
@@ -191,6 +191,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   header: {
     flexDirection: 'row',
+    alignItems: 'flex-start',
     justifyContent: 'flex-end',
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
@@ -206,7 +207,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   selectedRadio: { borderWidth: 5, borderColor: colors.primary, backgroundColor: colors.card },
   hiddenRadio: { opacity: 0 },
-  price: { minHeight: spacing.lg },
+  price: { alignSelf: 'stretch', minHeight: spacing.lg, paddingHorizontal: spacing.xs },
   row: { minHeight: sizes.touchTarget, flexDirection: 'row', pointerEvents: 'none' },
   feature: {
     flex: 1,

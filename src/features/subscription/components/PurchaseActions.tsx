@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import type { Entitlement } from '../../../database/schema/users';
 import type { LevelOffer, PaidLevel } from '../../../services/billing';
-import { MAX_COMPACT_FONT_SCALE, spacing } from '../../../theme/tokens';
+import { createStyles } from '../../../theme/createStyles';
+import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../../theme/tokens';
 import type { BillingAction } from '../hooks/useBillingAction';
 import { getPaidOption, TRIAL_OPTION } from '../utils/purchaseOptions';
 
@@ -25,25 +26,31 @@ export function PurchaseActions({
   runningAction,
   onRunAction,
 }: PurchaseActionsProps): ReactNode {
+  const styles = useStyles();
   const paidOption = getPaidOption(selectedLevel, levels, entitlement);
   // The trial has Basic's features, so offering it under Plus would promise backup.
   const isTrialOffered = isTrialEligible && entitlement === 'free' && selectedLevel === 'basic';
   const primaryOption = isTrialOffered ? TRIAL_OPTION : paidOption;
 
-  function getButtonProps(action: BillingAction, isAvailable = true): Omit<ButtonProps, 'label'> {
+  function getButtonProps(action: BillingAction): Omit<ButtonProps, 'label'> {
     return {
       isLoading: runningAction === action,
-      isDisabled: !isAvailable || (runningAction !== null && runningAction !== action),
+      isDisabled: runningAction !== null && runningAction !== action,
       onPress: () => onRunAction(action),
     };
   }
 
   return (
     <View>
-      <Button
-        label={primaryOption.label}
-        {...getButtonProps(primaryOption.level, primaryOption.isAvailable)}
-      />
+      {primaryOption.isAvailable ? (
+        <Button label={primaryOption.label} {...getButtonProps(primaryOption.level)} />
+      ) : (
+        <View style={styles.unavailableOption}>
+          <Text variant="button" color="label" align="center">
+            {primaryOption.label}
+          </Text>
+        </View>
+      )}
       <Text
         variant="caption"
         color="muted"
@@ -75,8 +82,14 @@ export function PurchaseActions({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  unavailableOption: {
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    borderRadius: radii.lg,
+    backgroundColor: colors.raised,
+  },
   terms: { marginTop: spacing.sm },
   links: { flexDirection: 'row', justifyContent: 'center' },
   link: { flexShrink: 1 },
-});
+}));

@@ -12,11 +12,11 @@ export type BillingOffer =
 /** Loads the levels and trial eligibility, and verifies the entitlement so that all three agree. */
 export function useBillingOffer(): { offer: BillingOffer; reloadOffer(): void } {
   const { billing } = useServices();
-  const { accountId } = useUser();
+  const { accountId, isSessionExpired } = useUser();
   const isOffline = useConnectionType() === 'offline';
   const verifyEntitlement = useVerifyEntitlement();
   const { data, isFetching, refetch } = useQuery({
-    queryKey: ['billingOffer', accountId, isOffline],
+    queryKey: ['billingOffer', accountId, isSessionExpired, isOffline],
     gcTime: 0,
     async queryFn(): Promise<BillingOffer> {
       const [levels, isTrialEligible] = await Promise.all([

@@ -93,7 +93,7 @@ export function SubscriptionScreenView({
         style={[styles.closeButton, { top: insets.top }]}
       />
       <View style={styles.footer}>
-        {lastAttempt?.outcome && (
+        {lastAttempt?.outcome && lastAttempt.action !== entitlement && (
           <BillingNotice
             outcome={lastAttempt.outcome}
             onRetry={() => onRunAction(lastAttempt.action)}
