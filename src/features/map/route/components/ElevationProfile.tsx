@@ -31,13 +31,17 @@ function Statistic({ label, value, color }: StatisticProps): ReactNode {
 
 interface ElevationProfileProps {
   route: MeasuredRoute;
-  /** The waypoints that `route` was measured with. */
-  waypoints: readonly Pick<Waypoint, 'visited'>[];
+  /** The waypoints that `route` was measured with. Without them, none counts as visited. */
+  waypoints?: readonly Pick<Waypoint, 'visited'>[];
   style?: StyleProp<ViewStyle>;
 }
 
 /** The totals of a track, above its profile with the waypoints and the progress so far. */
-export function ElevationProfile({ route, waypoints, style }: ElevationProfileProps): ReactNode {
+export function ElevationProfile({
+  route,
+  waypoints = [],
+  style,
+}: ElevationProfileProps): ReactNode {
   const { formatDistance, formatElevation } = useFormatters();
   const { trail } = route;
   const { elevationChange } = measureSection(trail, 0, trail.lengthMeters);

@@ -20,6 +20,8 @@ export interface TrackMatch {
 export interface TrackIndex {
   /** Returns one match for each time that the track goes by `coordinates`, in track order. */
   findMatches(coordinates: Coordinates): TrackMatch[];
+  /** Returns the position of the segment that is nearest to `coordinates`, however far it is. */
+  findNearestPositionMeters(coordinates: Coordinates): number;
 }
 
 interface Vertex extends PlanePoint {
@@ -105,5 +107,11 @@ export function buildTrackIndex(
     return [];
   }
 
-  return { findMatches };
+  function findNearestPositionMeters({ lat, lon }: Coordinates): number {
+    const { x, y } = projectToPlane(lat, lon, centerLon);
+    const [segmentIndex = 0] = tree.neighbors(x, y, 1);
+    return positionsMeters[segmentIndex] ?? 0;
+  }
+
+  return { findMatches, findNearestPositionMeters };
 }

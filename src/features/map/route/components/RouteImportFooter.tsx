@@ -1,0 +1,57 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { FileImportFooter } from '../../../../components/common/FileImportLayout';
+import { Banner } from '../../../../components/ui/Banner';
+import { Button } from '../../../../components/ui/Button';
+import { useFormatters } from '../../../../hooks/useFormatters';
+import { LIMIT_DESCRIPTIONS } from '../../../subscription/utils/limits';
+import type { RouteImport } from '../hooks/useImportRoute';
+
+interface RouteImportFooterProps {
+  routeImport: RouteImport;
+  /** How many more waypoints the trip may hold. */
+  allowedCount: number;
+  onTrimSelection(): void;
+  onImport(routeImport: RouteImport): void;
+}
+
+export function RouteImportFooter({
+  routeImport,
+  allowedCount,
+  onTrimSelection,
+  onImport,
+}: RouteImportFooterProps): ReactNode {
+  const { formatCount } = useFormatters();
+  const { newWaypoints, newTrack, orderingTrail } = routeImport;
+  const hasRoom = allowedCount > 0;
+
+  function getActionLabel(): string | null {
+    if (newWaypoints.length > 0) {
+      return `Import ${formatCount(newWaypoints.length, 'waypoint')}${newTrack ? ' and track' : ''}`;
+    }
+    if (newTrack) {
+      return 'Import track';
+    }
+    return orderingTrail ? 'Reorder waypoints' : null;
+  }
+
+  const actionLabel = getActionLabel();
+  return (
+    <FileImportFooter>
+      {newWaypoints.length > allowedCount && (
+        <Banner
+          tone="primary"
+          icon={Lock}
+          title={hasRoom ? `Choose up to ${allowedCount}, or upgrade` : 'Upgrade to add more'}
+          message={LIMIT_DESCRIPTIONS.waypoints}
+          action={hasRoom ? { label: `Keep ${allowedCount}`, onPress: onTrimSelection } : undefined}
+        />
+      )}
+      <Button
+        label={actionLabel ?? 'Nothing to import'}
+        isDisabled={actionLabel === null}
+        onPress={() => onImport(routeImport)}
+      />
+    </FileImportFooter>
+  );
+}
