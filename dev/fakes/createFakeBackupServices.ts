@@ -1,7 +1,13 @@
+import type { BackupServices } from '../../src/services/backupServices';
 import type { FakeCoreServices } from './createFakeCoreServices';
+import { createFakeFileTransfer } from './fakeFileTransfer';
+import { createFakeZipArchives } from './fakeZipArchives';
 
-export type FakeBackupServices = object;
+export type FakeBackupServices = BackupServices;
 
-export function createFakeBackupServices(_core: FakeCoreServices): FakeBackupServices {
-  return {};
+export function createFakeBackupServices(core: FakeCoreServices): FakeBackupServices {
+  return {
+    fileTransfer: createFakeFileTransfer(core.httpClient, core.files),
+    zipArchives: createFakeZipArchives(core.files),
+  };
 }

@@ -1,1 +1,7 @@
-export type BackupServices = object;
+import type { FileTransfer } from './fileTransfer';
+import type { ZipArchives } from './zipArchives';
+
+export interface BackupServices {
+  fileTransfer: FileTransfer;
+  zipArchives: ZipArchives;
+}
