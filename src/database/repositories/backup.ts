@@ -1,9 +1,10 @@
+import { eq } from 'drizzle-orm';
 import type { Database } from '../database';
-import { accountBackups } from '../schema/accountBackups';
+import { accountBackups, type AccountBackup } from '../schema/accountBackups';
 import { mediaAssets } from '../schema/mediaAssets';
 import { tripBackups } from '../schema/tripBackups';
 
-/** The tables that `resetBackupState` changes. */
+/** The tables that a backup run and `resetBackupState` change. */
 export const BACKUP_STATE_TABLES = [accountBackups, tripBackups, mediaAssets];
 
 /** Clears all remote state and the deletion queue. Upload states return to `local`. */
@@ -11,4 +12,21 @@ export function resetBackupState(database: Database): void {
   database.delete(accountBackups).run();
   database.delete(tripBackups).run();
   database.update(mediaAssets).set({ uploadState: 'local', remoteKey: null }).run();
+}
+
+export function findAccountBackup(database: Database, accountId: string): AccountBackup | null {
+  const condition = eq(accountBackups.accountId, accountId);
+  return database.select().from(accountBackups).where(condition).get() ?? null;
+}
+
+export function updateAccountBackup(
+  database: Database,
+  accountId: string,
+  changes: Partial<AccountBackup>,
+): void {
+  database
+    .insert(accountBackups)
+    .values({ ...changes, accountId })
+    .onConflictDoUpdate({ target: accountBackups.accountId, set: changes })
+    .run();
 }

@@ -1,1 +1,4 @@
-export type BackupParams = Record<never, never>;
+export type BackupParams = {
+  /** `tripId` is the only trip that starts out selected. */
+  Restore: { tripId?: string };
+};

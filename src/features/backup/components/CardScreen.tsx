@@ -1,0 +1,43 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ComponentProps, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Screen } from '../../../components/common/Screen';
+import { TopBar } from '../../../components/common/TopBar';
+import { Banner } from '../../../components/ui/Banner';
+import { spacing } from '../../../theme/tokens';
+
+interface CardScreenProps extends ComponentProps<typeof TopBar> {
+  /** Shown above `footer` when `message` is not null. */
+  failure?: { title: string; message: string | null };
+  /** The main action, which stays in view while the cards scroll. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame that the backup screens share. */
+export function CardScreen({ failure, footer, children, ...topBar }: CardScreenProps): ReactNode {
+  return (
+    <Screen background="page">
+      <TopBar {...topBar} />
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      {footer ? (
+        <View style={styles.footer}>
+          {failure?.message ? (
+            <Banner
+              tone="danger"
+              icon={TriangleAlert}
+              title={failure.title}
+              message={failure.message}
+            />
+          ) : null}
+          {footer}
+        </View>
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,92 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { TRIP_TABLES } from '../../../database/tripTables';
+import { refreshQueries } from '../../../hooks/queryClient';
+import type { RootScreenProps } from '../../../navigation/types';
+import { useServices } from '../../../services/ServicesContext';
+import { useEntitlement, useIsTripReadOnly } from '../../subscription/hooks/useEntitlement';
+import { useUpgradePrompt } from '../../subscription/hooks/useUpgradePrompt';
+import { getAllowedCount } from '../../subscription/utils/limits';
+import { useTrip } from '../../trips/hooks/useTripQueries';
+import { IMPORT_SCOPE } from '../archive/importArchive';
+import { importTripFile } from '../archive/importTripFile';
+import { useBackupContext } from '../hooks/useBackupContext';
+import { useFailureMessage } from '../hooks/useFailureMessage';
+import { useImportModePrompt } from '../hooks/useImportModePrompt';
+import { useRecordCounts } from '../hooks/useRecordCounts';
+import { ImportedTripView, TripImportScreenView } from './TripImportScreen.view';
+
+const PER_TRIP_LIMITS = ['canvases', 'waypoints'] as const;
+
+interface ImportedTripProps extends Pick<RootScreenProps<'TripImport'>, 'navigation'> {
+  tripId: string;
+}
+
+function ImportedTrip({ navigation, tripId }: ImportedTripProps): ReactNode {
+  const trip = useTrip(tripId);
+  const counts = useRecordCounts(tripId);
+  const entitlement = useEntitlement();
+  const isReadOnly = useIsTripReadOnly(tripId);
+  const promptUpgrade = useUpgradePrompt();
+  const perTripLimit = PER_TRIP_LIMITS.find(
+    limit => counts[limit] > getAllowedCount(entitlement, limit),
+  );
+
+  return (
+    <ImportedTripView
+      trip={trip}
+      counts={counts}
+      exceededLimit={isReadOnly ? 'activeTrips' : (perTripLimit ?? null)}
+      onClose={() => navigation.goBack()}
+      onOpenTrip={() =>
+        navigation.reset({ routes: [{ name: 'Trips' }, { name: 'Trip', params: { tripId } }] })
+      }
+      onUpgrade={limit => promptUpgrade({ limit, tripId })}
+    />
+  );
+}
+
+export function TripImportScreen({ navigation }: RootScreenProps<'TripImport'>): ReactNode {
+  const context = useBackupContext();
+  const { documentPicker } = useServices();
+  const queryClient = useQueryClient();
+  const chooseMode = useImportModePrompt();
+  const [progress, setProgress] = useState<number | null>(null);
+
+  const {
+    mutate: chooseFile,
+    data: importedTripId,
+    error,
+  } = useMutation({
+    scope: IMPORT_SCOPE,
+    async mutationFn() {
+      const pickedFile = await documentPicker.pickDocument();
+      if (!pickedFile) {
+        return null;
+      }
+      setProgress(0);
+      return importTripFile(context, pickedFile, { chooseMode, onProgress: setProgress });
+    },
+    onSuccess: () => refreshQueries(queryClient, TRIP_TABLES),
+    onSettled: () => setProgress(null),
+  });
+  const failureMessage = useFailureMessage(
+    error,
+    'importTripFile',
+    'The file couldn’t be read. Check that this phone has free space, then try again.',
+  );
+  usePreventRemove(progress !== null, () => {});
+
+  if (importedTripId) {
+    return <ImportedTrip navigation={navigation} tripId={importedTripId} />;
+  }
+  return (
+    <TripImportScreenView
+      progress={progress}
+      failureMessage={failureMessage}
+      onClose={() => navigation.goBack()}
+      onChooseFile={chooseFile}
+    />
+  );
+}
