@@ -5,6 +5,9 @@ import { listStories, StoryFrame } from '../../dev/fixtures/stories';
 import { createTestServices } from '../../dev/testing/createTestServices';
 import { runAndFlush } from '../../dev/testing/renderApp';
 
+// Storybook resets `navigator.clipboard` after each test, and Node 20 has no `navigator`.
+globalThis.navigator ??= {};
+
 const sourceDirectory = path.resolve(__dirname, '..');
 const stories = readdirSync(sourceDirectory, { recursive: true, encoding: 'utf8' })
   .filter(filePath => filePath.endsWith('.stories.tsx'))
