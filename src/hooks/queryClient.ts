@@ -8,12 +8,15 @@ declare module '@tanstack/react-query' {
   }
 }
 
+// A cached mutation retains its input, which can be a whole imported file.
+const MUTATION_CACHE_MS = 500;
+
 export function createQueryClient(): QueryClient {
   // The default network mode would pause local reads and writes while the phone is offline.
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: MUTATION_CACHE_MS },
     },
   });
 }

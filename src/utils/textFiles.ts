@@ -1,4 +1,5 @@
 import type { Services } from '../services/services';
+import { EXPORTS_DIRECTORY } from './cachePaths';
 import { BYTES_PER_MEGABYTE } from './units';
 import { UserFacingError } from './UserFacingError';
 
@@ -53,7 +54,7 @@ export async function shareTextFile(
   file: TextFile,
   mimeType: string,
 ): Promise<void> {
-  const path = files.getCachePath(`exports/${file.name}`);
+  const path = files.getCachePath(`${EXPORTS_DIRECTORY}/${file.name}`);
   await files.writeText(path, file.text);
   await share.shareFile(path, mimeType);
 }
