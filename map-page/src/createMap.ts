@@ -1,0 +1,84 @@
+import {
+  AttributionControl,
+  Map as MapLibreMap,
+  ScaleControl,
+  type StyleSpecification,
+} from 'maplibre-gl';
+import type { TileArchive } from '../../src/api/tiles';
+import type { UnitSystem } from '../../src/utils/units';
+import { addLandmarkIcons } from './icons';
+import { ATTRIBUTION, buildStyle } from './style/buildStyle';
+import { registerArchive, registerContours } from './tileProtocols';
+
+const MAX_ZOOM = 17;
+const WORLD_VIEW = { center: { lon: -45, lat: 5 }, zoom: 0.8 };
+/** A finger that moves less than this, in pixels, still taps or long-presses. */
+const PRESS_TOLERANCE_PIXELS = 8;
+
+const bundledUrls = {
+  relief: registerArchive({ origin: 'bundle', name: 'relief' }),
+  world: registerArchive({ origin: 'bundle', name: 'world' }),
+};
+const scaleControl = new ScaleControl({ maxWidth: 80 });
+
+function createStyle(archives: readonly TileArchive[], unitSystem: UnitSystem): StyleSpecification {
+  const detailArchives = archives.map(archive => ({
+    ...archive,
+    url: registerArchive({ origin: 'backend', name: archive.name }),
+  }));
+  return buildStyle({
+    bundledUrls,
+    unitSystem,
+    vectorArchives: detailArchives.filter(archive => archive.type === 'vector'),
+    terrainArchives: detailArchives
+      .filter(archive => archive.type === 'terrain')
+      .map(archive => ({
+        ...archive,
+        contourUrl: registerContours(archive, archive.url, unitSystem),
+      })),
+  });
+}
+
+/** Returns a north-up map of the bundled archives, with its fonts and style loaded. */
+export async function createMap(): Promise<MapLibreMap> {
+  // MapLibre keeps each glyph as first drawn, so the font must be there before any label.
+  await Promise.all(Array.from(document.fonts, font => font.load()));
+
+  const map = new MapLibreMap({
+    ...WORLD_VIEW,
+    container: 'map',
+    style: createStyle([], 'metric'),
+    maxZoom: MAX_ZOOM,
+    clickTolerance: PRESS_TOLERANCE_PIXELS,
+    attributionControl: false,
+    dragRotate: false,
+    touchPitch: false,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  map.addControl(
+    new AttributionControl({ compact: false, customAttribution: ATTRIBUTION }),
+    'bottom-left',
+  );
+  map.addControl(scaleControl, 'bottom-left');
+  map.on('error', event => {
+    // The app reads the tiles, so it has already reported a source's failure.
+    if (!('sourceId' in event)) {
+      console.error(event.error);
+    }
+  });
+
+  await map.once('style.load');
+  addLandmarkIcons(map);
+  return map;
+}
+
+/** Replaces the detail tiles and the units. This also empties the overlay sources. */
+export function setMapStyle(
+  map: MapLibreMap,
+  archives: readonly TileArchive[],
+  unitSystem: UnitSystem,
+): void {
+  map.setStyle(createStyle(archives, unitSystem));
+  scaleControl.setUnit(unitSystem);
+}
