@@ -15,3 +15,12 @@ export function listMediaAssets(database: Database, tripId: string): MediaAsset[
 export function insertMediaAsset(database: Database, asset: MediaAsset): void {
   database.insert(mediaAssets).values(asset).run();
 }
+
+export function updateMediaCaption(database: Database, mediaId: string, caption: string): void {
+  database.update(mediaAssets).set({ caption }).where(eq(mediaAssets.id, mediaId)).run();
+}
+
+/** A trip that used the image as its cover returns to its built-in cover. */
+export function deleteMediaAsset(database: Database, mediaId: string): void {
+  database.delete(mediaAssets).where(eq(mediaAssets.id, mediaId)).run();
+}

@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { FloatingAddButton } from '../../../components/ui/FloatingAddButton';
+import { IconTile } from '../../../components/ui/IconTile';
+import type { MediaAsset } from '../../../database/schema/mediaAssets';
+import { sizes, spacing } from '../../../theme/tokens';
+import { getUploadStatus } from '../utils/uploadStatus';
+import { MEDIA_COLUMN_COUNT, MEDIA_TILE_PADDING, MediaTile } from './MediaTile';
+
+interface PhotoGridProps {
+  assets: readonly MediaAsset[];
+  hasCloudBackup: boolean;
+  onOpenMedia(asset: MediaAsset): void;
+  onTakePhoto(): void;
+}
+
+/** A trip's photos and map snapshots, with the camera button. */
+export function PhotoGrid({
+  assets,
+  hasCloudBackup,
+  onOpenMedia,
+  onTakePhoto,
+}: PhotoGridProps): ReactNode {
+  const cameraAction = { icon: Camera, label: 'Take photo', onPress: onTakePhoto };
+
+  if (assets.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        <EmptyState
+          illustration={<IconTile icon={Images} size={64} />}
+          title="No photos yet"
+          message="Photos and map snapshots from this trip collect here, ready for your journal pages."
+        >
+          <Button {...cameraAction} />
+        </EmptyState>
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={assets}
+        numColumns={MEDIA_COLUMN_COUNT}
+        keyExtractor={asset => asset.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        renderItem={({ item }) => (
+          <MediaTile
+            asset={item}
+            uploadStatus={getUploadStatus(item, hasCloudBackup)}
+            onPress={onOpenMedia}
+          />
+        )}
+      />
+      <FloatingAddButton {...cameraAction} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg - MEDIA_TILE_PADDING, paddingBottom: sizes.listEndPadding },
+  emptyContent: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
+});
