@@ -9,6 +9,8 @@ import { readCanvasContent, type CanvasContent } from '../canvas/canvasContent';
 import { HiddenPage } from '../components/HiddenPage';
 import { isBlankImage } from '../utils/blankImage';
 
+const CANCELLATION_MESSAGE = 'the capture was aborted by its signal';
+
 interface CaptureRequest {
   canvasId: string;
   format: CaptureFormat;
@@ -16,7 +18,7 @@ interface CaptureRequest {
   widthPx: number;
   /** Absolute. Nothing is written there when the capture fails. */
   outputPath: string;
-  /** Cancels a capture that is still waiting for its turn. */
+  /** Cancels a capture that is waiting for its turn or for its page to render. */
   signal?: AbortSignal;
 }
 
@@ -36,8 +38,9 @@ export function useCanvasCapture(): CanvasCapture {
   const [captureView, setCaptureView] = useState<ReactNode>(null);
   const queueRef = useRef<Promise<unknown>>(Promise.resolve());
 
-  function mountPage(content: CanvasContent, widthPx: number): Promise<View> {
-    return new Promise((resolve, reject) =>
+  function mountPage(content: CanvasContent, { widthPx, signal }: CaptureRequest): Promise<View> {
+    return new Promise((resolve, reject) => {
+      signal?.addEventListener('abort', () => reject(new Error(CANCELLATION_MESSAGE)));
       setCaptureView(
         <HiddenPage
           key={createId()}
@@ -46,31 +49,26 @@ export function useCanvasCapture(): CanvasCapture {
           onReady={resolve}
           onFailure={reject}
         />,
-      ),
-    );
+      );
+    });
   }
 
-  async function runCapture({
-    canvasId,
-    format,
-    widthPx,
-    outputPath,
-    signal,
-  }: CaptureRequest): Promise<Canvas> {
+  async function runCapture(request: CaptureRequest): Promise<Canvas> {
+    const { canvasId, format, outputPath, signal } = request;
     if (signal?.aborted) {
-      throw new Error(`the capture of canvas ${canvasId} was cancelled`);
+      throw new Error(CANCELLATION_MESSAGE);
     }
     const content = readCanvasContent(database, canvasId);
     if (!content) {
       throw new Error(`canvas ${canvasId} does not exist`);
     }
-    const temporaryPath = await mountPage(content, widthPx)
+    const temporaryPath = await mountPage(content, request)
       .then(view => viewCapture.captureView(view, format))
       .finally(() => setCaptureView(null));
 
     try {
       if (await isBlankImage(await imageProcessor.decodeFile(temporaryPath))) {
-        throw new Error(`the capture of canvas ${canvasId} at ${widthPx} px is blank`);
+        throw new Error(`the capture of canvas ${canvasId} at ${request.widthPx} px is blank`);
       }
       await files.copyFile(temporaryPath, outputPath);
       return content.canvas;

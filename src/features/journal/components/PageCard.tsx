@@ -1,0 +1,89 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Lock from 'lucide-react-native/icons/lock';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/ui/Icon';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import type { Canvas } from '../../../database/schema/canvases';
+import { photoColors, radii, spacing } from '../../../theme/tokens';
+import type { DateRange } from '../../../utils/dates';
+import { formatTripDay } from '../../../utils/formatTripDay';
+import type { RefreshThumbnail } from '../hooks/useThumbnails';
+import { CANVAS_TYPE_LABELS, type JournalPage } from '../utils/journalPages';
+import { PageThumbnail } from './PageThumbnail';
+
+/** Half of the gap between two cards. */
+export const PAGE_CARD_PADDING = spacing.md / 2;
+
+export interface PageCardProps extends JournalPage {
+  tripDates: DateRange;
+  onPress(canvas: Canvas): void;
+  onOpenMenu?(canvas: Canvas): void;
+  onRefreshThumbnail: RefreshThumbnail | undefined;
+}
+
+export const PageCard = memo(function PageCard({
+  canvas,
+  isReadOnly,
+  tripDates,
+  onPress,
+  onOpenMenu,
+  onRefreshThumbnail,
+}: PageCardProps): ReactNode {
+  const day = formatTripDay(tripDates, canvas.dayDate);
+  const typeLabel = CANVAS_TYPE_LABELS[canvas.type];
+  const openMenu = onOpenMenu && (() => onOpenMenu(canvas));
+
+  return (
+    <View style={styles.card}>
+      <Touchable
+        aria-label={`${canvas.title}, ${day}, ${typeLabel}${isReadOnly ? ', read-only' : ''}`}
+        onPress={() => onPress(canvas)}
+        onLongPress={openMenu}
+      >
+        <PageThumbnail canvas={canvas} onRefresh={onRefreshThumbnail} />
+        {isReadOnly && (
+          <View style={styles.lock}>
+            <Icon icon={Lock} color="onPrimary" size={14} />
+          </View>
+        )}
+        <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          {canvas.title}
+        </Text>
+        <Text variant="caption" color="muted" style={styles.details}>
+          <Text variant="captionStrong" color="primary">
+            {day}
+          </Text>
+          {` · ${typeLabel}`}
+        </Text>
+      </Touchable>
+      {openMenu && (
+        <IconButton
+          icon={Ellipsis}
+          label={`Options for ${canvas.title}`}
+          color="muted"
+          iconSize={18}
+          onPress={openMenu}
+          style={styles.menuButton}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: PAGE_CARD_PADDING, paddingBottom: 14 },
+  lock: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    padding: 7,
+    borderRadius: radii.pill,
+    backgroundColor: photoColors.scrim,
+  },
+  title: { marginTop: spacing.sm },
+  details: { marginRight: spacing.xl },
+  menuButton: { position: 'absolute', right: 0, bottom: 0, paddingLeft: spacing.sm },
+});
