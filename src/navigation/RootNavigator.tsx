@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { OverlayHost } from '../components/modals/Overlay';
 import { IntroScreen } from '../features/auth/screens/IntroScreen';
+import { BackupBanner } from '../features/backup/components/BackupBanner';
 import { ShiftPlanScreen } from '../features/trips/screens/ShiftPlanScreen';
 import { TripEditorScreen } from '../features/trips/screens/TripEditorScreen';
 import { TripsScreen } from '../features/trips/screens/TripsScreen';
@@ -49,7 +50,9 @@ export function RootNavigator(): ReactNode {
         screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
       >
         {hasCompletedOnboarding ? (
-          <Stack.Screen name="Trips" component={TripsScreen} />
+          <Stack.Screen name="Trips">
+            {props => <TripsScreen {...props} backupBanner={<BackupBanner />} />}
+          </Stack.Screen>
         ) : (
           <Stack.Screen name="Intro" component={IntroScreen} />
         )}

@@ -2,11 +2,18 @@ import { useCallback, type ReactNode } from 'react';
 import type { TripSummary } from '../../../database/repositories/tripSummaries';
 import { useToday } from '../../../hooks/useClock';
 import type { RootScreenProps } from '../../../navigation/types';
+import { EntitlementBanner } from '../../subscription/components/EntitlementBanner';
 import { useDeleteTrip } from '../hooks/useDeleteTrip';
 import { useTripSummaries } from '../hooks/useTripQueries';
+import { styles } from './TripsScreen.styles';
 import { TripsScreenView } from './TripsScreen.view';
 
-export function TripsScreen({ navigation }: RootScreenProps<'Trips'>): ReactNode {
+interface TripsScreenProps extends RootScreenProps<'Trips'> {
+  /** Passed in because the backup feature depends on this one. */
+  backupBanner: ReactNode;
+}
+
+export function TripsScreen({ navigation, backupBanner }: TripsScreenProps): ReactNode {
   const trips = useTripSummaries();
   const today = useToday();
   const deleteTrip = useDeleteTrip();
@@ -19,6 +26,12 @@ export function TripsScreen({ navigation }: RootScreenProps<'Trips'>): ReactNode
     <TripsScreenView
       trips={trips}
       today={today}
+      banners={
+        <>
+          <EntitlementBanner style={styles.banner} />
+          {backupBanner}
+        </>
+      }
       onCreateTrip={() => navigation.navigate('TripEditor', {})}
       onImportTrip={() => navigation.navigate('TripImport')}
       onOpenTrip={openTrip}
