@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '../../../components/common/Logo';
 import { Screen } from '../../../components/common/Screen';
 import { TopBar } from '../../../components/common/TopBar';
+import { RowGroup } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
 import { spacing } from '../../../theme/tokens';
 import { CreditRow } from '../components/CreditRow';
-import { SettingsGroup } from '../components/SettingsGroup';
 import { CREDIT_SECTIONS } from '../utils/credits';
 import { styles } from './AboutScreen.styles';
 
@@ -35,11 +35,11 @@ export function AboutScreenView({ version, onOpenUrl, onBack }: AboutScreenViewP
           </Text>
         </View>
         {CREDIT_SECTIONS.map(({ title, footnote, credits }) => (
-          <SettingsGroup key={title} title={title} footnote={footnote}>
+          <RowGroup key={title} title={title} footnote={footnote}>
             {credits.map(credit => (
               <CreditRow key={credit.title} credit={credit} onOpenUrl={onOpenUrl} />
             ))}
-          </SettingsGroup>
+          </RowGroup>
         ))}
       </ScrollView>
     </Screen>

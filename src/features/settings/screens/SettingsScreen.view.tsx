@@ -13,6 +13,7 @@ import { Screen } from '../../../components/common/Screen';
 import { TopBar } from '../../../components/common/TopBar';
 import { ProgressDialog } from '../../../components/modals/ProgressDialog';
 import { ListRow } from '../../../components/ui/ListRow';
+import { RowGroup } from '../../../components/ui/RowGroup';
 import type { Preferences } from '../../../database/schema/preferences';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme/tokens';
@@ -22,7 +23,6 @@ import {
 } from '../../subscription/utils/subscriptionStatus';
 import { AccountSummary } from '../components/AccountSummary';
 import { ChoiceRow } from '../components/ChoiceRow';
-import { SettingsGroup } from '../components/SettingsGroup';
 import { styles } from './SettingsScreen.styles';
 
 const UNIT_OPTIONS = [
@@ -80,7 +80,7 @@ export function SettingsScreenView({
       <ScrollView
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
-        <SettingsGroup>
+        <RowGroup>
           <AccountSummary
             email={email}
             isSessionExpired={isSessionExpired}
@@ -92,8 +92,8 @@ export function SettingsScreenView({
             value={describeStatus(subscriptionStatus, formatters).label}
             onPress={onOpenSubscription}
           />
-        </SettingsGroup>
-        <SettingsGroup title="Preferences">
+        </RowGroup>
+        <RowGroup title="Preferences">
           <ChoiceRow
             label="Units"
             example={`${formatDistance(EXAMPLE_DISTANCE_METERS)} · ${formatWeight(EXAMPLE_WEIGHT_GRAMS)}`}
@@ -107,16 +107,16 @@ export function SettingsScreenView({
             selectedValue={appearance}
             onSelect={value => onChangePreferences({ appearance: value })}
           />
-        </SettingsGroup>
-        <SettingsGroup title="Trips">
+        </RowGroup>
+        <RowGroup title="Trips">
           <ListRow icon={CloudUpload} label="Cloud backup" onPress={() => onOpenRoute('Backup')} />
           <ListRow
             icon={FileDown}
             label="Import a trip file"
             onPress={() => onOpenRoute('TripImport')}
           />
-        </SettingsGroup>
-        <SettingsGroup title="Journal">
+        </RowGroup>
+        <RowGroup title="Journal">
           <ListRow
             icon={NotepadText}
             label="Lined stationery"
@@ -127,17 +127,17 @@ export function SettingsScreenView({
             label="Export a canvas"
             onPress={() => onOpenRoute('CanvasExport')}
           />
-        </SettingsGroup>
-        <SettingsGroup>
+        </RowGroup>
+        <RowGroup>
           <ListRow
             icon={Info}
             label="About"
             description="Version and credits"
             onPress={() => onOpenRoute('About')}
           />
-        </SettingsGroup>
+        </RowGroup>
         {email !== null && (
-          <SettingsGroup title="Account">
+          <RowGroup title="Account">
             <ListRow icon={LogOut} label="Sign out" trailing={null} onPress={onSignOut} />
             <ListRow
               icon={UserRoundX}
@@ -146,7 +146,7 @@ export function SettingsScreenView({
               isDestructive
               onPress={onDeleteAccount}
             />
-          </SettingsGroup>
+          </RowGroup>
         )}
       </ScrollView>
       {isDeletingAccount && <ProgressDialog title="Deleting your account" />}

@@ -1,18 +1,19 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../../components/ui/Card';
-import { Text } from '../../../components/ui/Text';
-import { createStyles } from '../../../theme/createStyles';
-import { radii, spacing } from '../../../theme/tokens';
+import { Card } from './Card';
+import { Text } from './Text';
+import { createStyles } from '../../theme/createStyles';
+import { radii, spacing } from '../../theme/tokens';
 
-interface SettingsGroupProps {
+interface RowGroupProps {
   title?: string;
   footnote?: string;
   /** One child per row. */
   children: ReactNode;
 }
 
-export function SettingsGroup({ title, footnote, children }: SettingsGroupProps): ReactNode {
+/** A card of rows with dividers, for a screen with the `page` background. */
+export function RowGroup({ title, footnote, children }: RowGroupProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.group}>
