@@ -17,6 +17,7 @@ import {
   type Rect,
 } from './geometry';
 import { encodeStrokePath } from './strokePath';
+import { BORDER_WIDTHS } from './styles';
 import { measureWrappedWidth } from './textLayout';
 
 /** The largest distance, at zoom 1, between a drawn stroke and the stored one. */
@@ -105,7 +106,7 @@ export function createImage(
   width: number,
   style: Partial<Omit<ElementDraft<'image'>['payload'], 'mediaId'>> = {},
 ): ElementDraft<'image'> {
-  const { borderWidth = 7, borderColor = canvasColors.inks.white, caption = '' } = style;
+  const { borderWidth = BORDER_WIDTHS.medium, borderColor = canvasColors.inks.white, caption = '' } = style;
   const draft: ElementDraft<'image'> = {
     kind: 'image',
     ...createFrame(center, { width, height: 0 }),

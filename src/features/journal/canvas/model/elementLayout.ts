@@ -8,6 +8,8 @@ const CAPTION_FONT_SIZE = 17;
 const CAPTION_PADDING = 3;
 const PANEL_FONT_RATIO = 0.66;
 const MAX_PANEL_FONT_SIZE = 20;
+const MIN_PANEL_WIDTH = 70;
+const MIN_IMAGE_SIZE = 20;
 
 export interface TextBlock {
   lines: string[];
@@ -65,7 +67,7 @@ export function layOutPanel(
   return { story, height, lineOffsets };
 }
 
-/** Returns the frame of `element` with a height that holds its text. */
+/** Returns the frame of `element` at a size that holds its content. */
 export function getFittedFrame(element: ElementDraft, lineSpacing: number): Frame {
   const { width, height } = element;
   switch (element.kind) {
@@ -75,8 +77,16 @@ export function getFittedFrame(element: ElementDraft, lineSpacing: number): Fram
       const minHeight = layOutCallout(element).height + 2 * CALLOUT_PADDING.vertical;
       return resizeFrame(element, { width, height: Math.max(height, minHeight) });
     }
-    case 'linedPanel':
-      return resizeFrame(element, { width, height: layOutPanel(element, lineSpacing).height });
+    case 'linedPanel': {
+      const panel = { ...element, width: Math.max(width, MIN_PANEL_WIDTH) };
+      return resizeFrame(element, { width: panel.width, height: layOutPanel(panel, lineSpacing).height });
+    }
+    case 'image': {
+      const { borderWidth } = element.payload;
+      const image = { ...element, width: Math.max(width, MIN_IMAGE_SIZE + 2 * borderWidth) };
+      const minHeight = borderWidth + MIN_IMAGE_SIZE + layOutImage(image).footerHeight;
+      return resizeFrame(element, { width: image.width, height: Math.max(height, minHeight) });
+    }
     default:
       return element;
   }

@@ -70,6 +70,18 @@ export function getAngle(start: Point, end: Point): number {
   return (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
 }
 
+/** Returns the nearest multiple of `step` when it is within `tolerance` of `degrees`. */
+export function snapAngle(degrees: number, step: number, tolerance: number): number {
+  'worklet';
+  const snappedDegrees = Math.round(degrees / step) * step;
+  return Math.abs(snappedDegrees - degrees) <= tolerance ? snappedDegrees : degrees;
+}
+
+export function clampToPage({ x, y }: Point): Point {
+  'worklet';
+  return { x: clamp(x, 0, PAGE_RECT.width), y: clamp(y, 0, PAGE_RECT.height) };
+}
+
 export function getDistanceToSegment(point: Point, start: Point, end: Point): number {
   'worklet';
   const segment = subtractPoints(end, start);

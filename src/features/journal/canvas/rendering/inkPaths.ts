@@ -3,9 +3,9 @@ import { isInk, type Brush, type CanvasElement, type InkKind } from '../model/el
 import { getCenter } from '../model/geometry';
 import { formatPoint, getCalloutTail, getPolygonPath, getShapePath } from '../model/shapePaths';
 import { transformStrokePath } from '../model/strokePath';
+import { getBrushWidth } from '../model/styles';
 import { getBackingColor } from './colors';
 
-const HIGHLIGHTER_WIDTH_RATIO = 3.5;
 const ARROW_HALO_WIDTH = 3;
 
 /** Props of an SVG `Path`. */
@@ -26,12 +26,12 @@ export interface InkPath {
 }
 
 export function getBrushStyle(brush: Brush, { color, strokeWidth }: LineStyle): InkStyle {
-  const style = { stroke: color, strokeWidth, fill: 'none' };
+  const style = { stroke: color, strokeWidth: getBrushWidth(brush, strokeWidth), fill: 'none' };
   switch (brush) {
     case 'pen':
       return style;
     case 'highlighter':
-      return { ...style, strokeWidth: strokeWidth * HIGHLIGHTER_WIDTH_RATIO, strokeOpacity: 0.4 };
+      return { ...style, strokeOpacity: 0.4 };
     case 'dashed':
       return { ...style, strokeDasharray: [2 * strokeWidth, 3 * strokeWidth] };
     case 'filled':
