@@ -1,12 +1,13 @@
 import type { Database } from '../../../database/database';
-import { listCanvasElements } from '../../../database/repositories/canvasElements';
-import { findCanvas } from '../../../database/repositories/canvases';
+import { deleteCanvasElements, insertCanvasElements, listCanvasElements } from '../../../database/repositories/canvasElements';
+import { findCanvas, incrementCanvasRevision } from '../../../database/repositories/canvases';
 import { getLinedSettings } from '../../../database/repositories/linedSettings';
 import { listMediaAssets } from '../../../database/repositories/mediaAssets';
 import type { Canvas } from '../../../database/schema/canvases';
 import type { LinedSettings } from '../../../database/schema/linedSettings';
 import type { MediaAsset } from '../../../database/schema/mediaAssets';
-import { parseElement, type CanvasElement } from './model/elements';
+import type { Edit } from './model/document';
+import { parseElement, serializeElement, type CanvasElement } from './model/elements';
 
 /** Everything that a page shows. */
 export interface CanvasContent {
@@ -37,4 +38,15 @@ export function readCanvasContent(database: Database, canvasId: string): CanvasC
       linedSettings: getLinedSettings(database),
     }
   );
+}
+
+/** Writes `edits` and the canvas's new revision in one transaction. */
+export function writeEdits(database: Database, canvasId: string, edits: readonly Edit[], now: number): void {
+  database.transaction(transaction => {
+    for (const { removed, added } of edits) {
+      deleteCanvasElements(transaction, removed.map(element => element.id));
+      insertCanvasElements(transaction, added.map(element => serializeElement(element, canvasId)));
+    }
+    incrementCanvasRevision(transaction, canvasId, now);
+  });
 }

@@ -1,9 +1,14 @@
 import type { Edit } from './document';
 import { isInk, type CanvasElement } from './elements';
-import { getCenter, getFrameBounds, hasOverlap, PAGE_RECT } from './geometry';
+import { findMinimum } from './findMinimum';
+import { getCenter, getFrameBounds, hasOverlap, PAGE_RECT, type Point, type Rect, type Size } from './geometry';
 import { getEnclosingFrame } from './selection';
 
 const COPY_OFFSET = 24;
+
+// Where a new element may go, in order of preference, as fractions of the space around it.
+const HORIZONTAL_POSITIONS = [0.1, 0.9];
+const VERTICAL_POSITIONS = [0.22, 0.58, 0.94];
 
 export type ReorderDirection = 'forward' | 'backward';
 
@@ -46,4 +51,26 @@ export function offsetCopies(elements: readonly CanvasElement[]): CanvasElement[
   const offsetX = getCopyOffset(center.x, PAGE_RECT.width);
   const offsetY = getCopyOffset(center.y, PAGE_RECT.height);
   return elements.map(element => ({ ...element, x: element.x + offsetX, y: element.y + offsetY }));
+}
+
+function getOverlapArea(first: Rect, second: Rect): number {
+  const width = Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
+  const height = Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
+  return Math.max(width, 0) * Math.max(height, 0);
+}
+
+/** Returns the center at which a new element of `size` covers the least of `elements`. */
+export function findFreeCenter(elements: readonly CanvasElement[], { width, height }: Size): Point {
+  const occupiedRects = elements.map(getFrameBounds);
+  const candidates = VERTICAL_POSITIONS.flatMap(vertical =>
+    HORIZONTAL_POSITIONS.map(horizontal => ({
+      x: horizontal * (PAGE_RECT.width - width),
+      y: vertical * (PAGE_RECT.height - height),
+      width,
+      height,
+    })),
+  );
+  return getCenter(
+    findMinimum(candidates, candidate => occupiedRects.reduce((area, rect) => area + getOverlapArea(candidate, rect), 0)),
+  );
 }

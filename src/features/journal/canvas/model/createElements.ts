@@ -20,7 +20,7 @@ import { encodeStrokePath } from './strokePath';
 import { BORDER_WIDTHS } from './styles';
 import { measureWrappedWidth } from './textLayout';
 
-/** The largest distance, at zoom 1, between a drawn stroke and the stored one. */
+/** The largest distance, in points on screen, between a drawn stroke and the stored one. */
 const SIMPLIFICATION_TOLERANCE = 0.3;
 const CALLOUT_FONT_SIZE = 20;
 
@@ -29,13 +29,13 @@ export interface LineStyle {
   strokeWidth: number;
 }
 
-/** One point gives a dot. A stroke drawn at a higher `zoom` keeps finer detail. */
+/** One point gives a dot. A stroke drawn at a higher `scale` keeps finer detail. */
 export function createStroke(
   points: readonly Point[],
   { color, strokeWidth, brush = 'pen' }: LineStyle & { brush?: Brush },
-  zoom = 1,
+  scale = 1,
 ): ElementDraft<'stroke'> {
-  const tolerance = SIMPLIFICATION_TOLERANCE / zoom;
+  const tolerance = SIMPLIFICATION_TOLERANCE / scale;
   const vertices = simplify([...points], tolerance, true);
   const bounds = getBounds(vertices);
   const localVertices = vertices.map(vertex => subtractPoints(vertex, getCenter(bounds)));

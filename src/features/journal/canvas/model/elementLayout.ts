@@ -1,4 +1,4 @@
-import type { ElementDraft } from './elements';
+import type { CanvasElement, ElementDraft } from './elements';
 import { resizeFrame, type Frame } from './geometry';
 import { BASELINE_OFFSET_RATIO, LINE_HEIGHT_RATIO, wrapText } from './textLayout';
 
@@ -67,8 +67,7 @@ export function layOutPanel(
   return { story, height, lineOffsets };
 }
 
-/** Returns the frame of `element` at a size that holds its content. */
-export function getFittedFrame(element: ElementDraft, lineSpacing: number): Frame {
+function getFittedFrame(element: ElementDraft, lineSpacing: number): Frame {
   const { width, height } = element;
   switch (element.kind) {
     case 'text':
@@ -90,4 +89,9 @@ export function getFittedFrame(element: ElementDraft, lineSpacing: number): Fram
     default:
       return element;
   }
+}
+
+/** Returns `element` at a size that holds its content. */
+export function fitElement(element: CanvasElement, lineSpacing: number): CanvasElement {
+  return { ...element, ...getFittedFrame(element, lineSpacing) };
 }

@@ -1,7 +1,12 @@
-import { layOutImage } from './elementLayout';
+import { z } from 'zod';
+import { fitElement, layOutImage } from './elementLayout';
 import { updatePayload, type CanvasElement } from './elements';
 import { PAGE_RECT, resizeFrame } from './geometry';
 import { measureWrappedWidth } from './textLayout';
+
+const MAX_CAPTION_LENGTH = 200;
+const MAX_TEXT_LENGTH = 3000;
+const PAGE_MARGIN = 8;
 
 export type TextualElement = CanvasElement<'text' | 'callout' | 'linedPanel' | 'image'>;
 
@@ -14,7 +19,7 @@ export function getElementText(element: TextualElement): string {
 }
 
 /** A caption extends its photo's frame downwards, and free text widens up to the page's edge. */
-export function setElementText(element: TextualElement, text: string): CanvasElement {
+function replaceText(element: TextualElement, text: string): CanvasElement {
   switch (element.kind) {
     case 'image': {
       const image = updatePayload(element, { caption: text });
@@ -22,11 +27,37 @@ export function setElementText(element: TextualElement, text: string): CanvasEle
       return { ...image, ...resizeFrame(image, { width: image.width, height: image.height + addedHeight }) };
     }
     case 'text': {
-      const maxWidth = Math.max(element.width, PAGE_RECT.width - element.x);
+      const maxWidth = Math.max(element.width, PAGE_RECT.width - PAGE_MARGIN - element.x);
       const width = measureWrappedWidth(text, element.payload.fontSize, maxWidth);
       return { ...updatePayload(element, { text }), ...resizeFrame(element, { width, height: element.height }) };
     }
     default:
       return updatePayload(element, { text });
   }
+}
+
+/** An element that grows past the bottom of the page moves up, and takes the page's width if it must. */
+export function setElementText(element: TextualElement, text: string, lineSpacing: number): CanvasElement {
+  const fitted = fitElement(replaceText(element, text), lineSpacing);
+  if (fitted.height <= element.height) {
+    return fitted;
+  }
+  const fullWidthFrame = { x: PAGE_MARGIN, width: PAGE_RECT.width - 2 * PAGE_MARGIN, height: 0, rotation: 0 };
+  const isTooTall = fitted.kind !== 'image' && fitted.height > PAGE_RECT.height;
+  const sized = isTooTall ? fitElement({ ...fitted, ...fullWidthFrame }, lineSpacing) : fitted;
+  return { ...sized, y: Math.min(sized.y, PAGE_RECT.height - sized.height) };
+}
+
+export function createTextFormSchema(element: TextualElement, lineSpacing: number): z.ZodObject<{ text: z.ZodString }> {
+  const maxLength = element.kind === 'image' ? MAX_CAPTION_LENGTH : MAX_TEXT_LENGTH;
+  return z.object({
+    text: z
+      .string()
+      .trim()
+      .max(maxLength, { error: `Use at most ${maxLength} characters`, abort: true })
+      .refine(
+        text => element.kind === 'image' || setElementText(element, text, lineSpacing).height <= PAGE_RECT.height,
+        'This is more than one page holds. Move the end to another page.',
+      ),
+  });
 }

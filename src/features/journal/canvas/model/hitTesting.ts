@@ -41,7 +41,7 @@ function isLineNear(line: LineElement, points: readonly Point[], bounds: Rect, t
   return points.some(point => getDistanceToPolyline(point, vertices) <= maxDistance);
 }
 
-function findTopmostAt(elements: readonly CanvasElement[], point: Point, tolerance: number): CanvasElement | undefined {
+function findTopmostAt<Element extends CanvasElement>(elements: readonly Element[], point: Point, tolerance: number): Element | undefined {
   const bounds = getBounds([point]);
   const hits = elements.filter(element =>
     isLine(element) ? isLineNear(element, [point], bounds, tolerance) : isInsideFrame(element, point, tolerance),
@@ -53,8 +53,8 @@ function findTopmostAt(elements: readonly CanvasElement[], point: Point, toleran
  * Returns the element that a finger at `point` means, among `elements` in z order. A direct hit
  * wins over one within `tolerance`, except that nearby ink wins over the photo or panel below it.
  */
-export function findElementAt(elements: readonly CanvasElement[], point: Point, tolerance: number): CanvasElement | undefined {
-  const ink = elements.filter(isInk);
+export function findElementAt<Element extends CanvasElement>(elements: readonly Element[], point: Point, tolerance: number): Element | undefined {
+  const ink = elements.filter(element => isInk(element));
   const views = elements.filter(element => !isInk(element));
   return (
     findTopmostAt(ink, point, 0) ??

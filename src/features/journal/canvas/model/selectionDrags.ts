@@ -51,8 +51,8 @@ function getRotationTransform({ start, end }: Drag, frame: Frame): Transform {
   return { ...IDENTITY_TRANSFORM, pivot, rotation: snapAngle(angle, 90, UPRIGHT_TOLERANCE) - frame.rotation };
 }
 
-/** Returns how `drag` moves, scales or rotates the selection in `frame`, or null when it does not. */
-export function getDragTransform(drag: Drag, frame: Frame): Transform | null {
+/** Returns how `drag` moves, scales or rotates the selection in `frame`. */
+export function getDragTransform(drag: Drag, frame: Frame): Transform {
   'worklet';
   switch (drag.kind) {
     case 'select':
@@ -64,7 +64,7 @@ export function getDragTransform(drag: Drag, frame: Frame): Transform | null {
     case 'rotate':
       return getRotationTransform(drag, frame);
     default:
-      return null;
+      return IDENTITY_TRANSFORM;
   }
 }
 

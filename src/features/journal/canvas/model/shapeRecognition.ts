@@ -1,3 +1,4 @@
+import { findMinimum } from './findMinimum';
 import {
   convertFromLocal,
   createFrame,
@@ -38,14 +39,6 @@ interface AreaMoments {
   varianceX: number;
   varianceY: number;
   covariance: number;
-}
-
-/** `items` must not be empty. */
-function findMinimum<Item>(items: readonly Item[], getCost: (item: Item) => number): Item {
-  'worklet';
-  return items
-    .map(item => ({ item, cost: getCost(item) }))
-    .reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best)).item;
 }
 
 /** Integrates over the inside of `polygon` with Green's theorem. */

@@ -29,7 +29,7 @@ function findSizeName(scale: SizeScale, value: number): SizeName | undefined {
 }
 
 /** `size` is undefined after the element has been resized by hand. */
-export function getElementStyle(element: CanvasElement): { color: string; size: SizeName | undefined } {
+function getElementStyle(element: CanvasElement): Partial<ElementStyle> {
   const { kind, payload } = element;
   switch (kind) {
     case 'image':
@@ -43,6 +43,18 @@ export function getElementStyle(element: CanvasElement): { color: string; size: 
     default:
       return { color: payload.color, size: findSizeName(STROKE_WIDTHS, payload.strokeWidth) };
   }
+}
+
+function getCommonValue<Value>(values: readonly Value[]): Value | undefined {
+  return values.every(value => value === values[0]) ? values[0] : undefined;
+}
+
+export function getCommonStyle(elements: readonly CanvasElement[]): Partial<ElementStyle> {
+  const styles = elements.map(getElementStyle);
+  return {
+    color: getCommonValue(styles.map(style => style.color)),
+    size: getCommonValue(styles.map(style => style.size)),
+  };
 }
 
 export function setElementColor(element: CanvasElement, color: string): CanvasElement {

@@ -8,7 +8,7 @@ import type { CanvasElement } from '../model/elements';
 import { isLightColor } from './colors';
 import { Handwriting } from './Handwriting';
 import { usePageResources } from './PageResources';
-import { getPaperShadow } from './paperShadow';
+import { getPaperShadow } from './viewStyles';
 
 const { graphite, white } = canvasColors.inks;
 // A page looks the same in both themes.

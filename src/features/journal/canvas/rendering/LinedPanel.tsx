@@ -5,7 +5,7 @@ import { canvasColors } from '../../../../theme/tokens';
 import { layOutPanel, PANEL_PADDING } from '../model/elementLayout';
 import type { ElementDraft } from '../model/elements';
 import { Handwriting } from './Handwriting';
-import { getPaperShadow } from './paperShadow';
+import { getPaperShadow } from './viewStyles';
 
 interface LinedPanelProps {
   panel: ElementDraft<'linedPanel'>;

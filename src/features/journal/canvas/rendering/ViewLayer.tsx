@@ -10,6 +10,7 @@ import { FramedImage } from './FramedImage';
 import { Handwriting } from './Handwriting';
 import { LinedPanel } from './LinedPanel';
 import { usePageResources } from './PageResources';
+import { getFrameStyle } from './viewStyles';
 
 /** iOS backs each text with a bitmap of its size, so a higher scale is reached by a transform. */
 const MAX_LAYOUT_SCALE = 4;
@@ -76,15 +77,7 @@ const ElementView = memo(function ElementView({
 }: ElementViewProps & { isHidden: boolean }): ReactNode {
   return (
     <View
-      style={{
-        position: 'absolute',
-        left: element.x * scale,
-        top: element.y * scale,
-        width: element.width * scale,
-        height: element.height * scale,
-        transform: [{ rotate: `${element.rotation}deg` }],
-        opacity: isHidden ? 0 : 1,
-      }}
+      style={[getFrameStyle(element, scale), isHidden && styles.hidden]}
     >
       <ElementContent element={element} scale={scale} />
     </View>
@@ -140,5 +133,6 @@ const styles = StyleSheet.create({
     transformOrigin: 'left top',
     pointerEvents: 'none',
   },
+  hidden: { opacity: 0 },
   callout: { flex: 1, justifyContent: 'center' },
 });

@@ -1,3 +1,4 @@
+import type { Canvas } from '../../../../database/schema/canvases';
 import { canvasColors } from '../../../../theme/tokens';
 
 /** `color` is `#RRGGBB`. The weights are those of Rec. 601 luma. */
@@ -9,4 +10,8 @@ export function isLightColor(color: string): boolean {
 /** Returns a translucent color on which `inkColor` stays legible above a photo or a map. */
 export function getBackingColor(inkColor: string): string {
   return isLightColor(inkColor) ? `${canvasColors.nightSky[1]}B3` : `${canvasColors.paper}E6`;
+}
+
+export function getSelectionColor({ backgroundType }: Canvas): string {
+  return backgroundType === 'nightSky' ? canvasColors.inks.periwinkle : canvasColors.selection;
 }
