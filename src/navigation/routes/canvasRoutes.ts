@@ -1,3 +1,4 @@
+import { CanvasEditorScreen } from '../../features/journal/canvas/editor/CanvasEditorScreen';
 import type { FeatureRoutes } from './featureRoutes';
 
-export const canvasRoutes: FeatureRoutes = {};
+export const canvasRoutes: FeatureRoutes = { screens: { CanvasEditor: CanvasEditorScreen } };

@@ -1,5 +1,9 @@
 import type { Database } from '../../../database/database';
-import { deleteCanvasElements, insertCanvasElements, listCanvasElements } from '../../../database/repositories/canvasElements';
+import {
+  deleteCanvasElements,
+  insertCanvasElements,
+  listCanvasElements,
+} from '../../../database/repositories/canvasElements';
 import { findCanvas, incrementCanvasRevision } from '../../../database/repositories/canvases';
 import { getLinedSettings } from '../../../database/repositories/linedSettings';
 import { listMediaAssets } from '../../../database/repositories/mediaAssets';
@@ -41,11 +45,22 @@ export function readCanvasContent(database: Database, canvasId: string): CanvasC
 }
 
 /** Writes `edits` and the canvas's new revision in one transaction. */
-export function writeEdits(database: Database, canvasId: string, edits: readonly Edit[], now: number): void {
+export function writeEdits(
+  database: Database,
+  canvasId: string,
+  edits: readonly Edit[],
+  now: number,
+): void {
   database.transaction(transaction => {
     for (const { removed, added } of edits) {
-      deleteCanvasElements(transaction, removed.map(element => element.id));
-      insertCanvasElements(transaction, added.map(element => serializeElement(element, canvasId)));
+      deleteCanvasElements(
+        transaction,
+        removed.map(element => element.id),
+      );
+      insertCanvasElements(
+        transaction,
+        added.map(element => serializeElement(element, canvasId)),
+      );
     }
     incrementCanvasRevision(transaction, canvasId, now);
   });

@@ -23,12 +23,14 @@ import { insertImage } from './state/insertCommands';
 
 export type EditorSheet = 'menu' | 'inks' | 'background' | MediaAsset['kind'];
 
+export type PageLimit = 'activeTrips' | 'canvases';
+
 export interface CanvasEditorScreenViewProps {
   editor: Editor;
   resources: PageResources;
   dayLabel: string;
   /** The free limit that makes the page read-only. */
-  exceededLimit: 'activeTrips' | 'canvases' | null;
+  exceededLimit: PageLimit | null;
   unreadableCount: number;
   momentsCanvases: readonly Canvas[];
   sheet: EditorSheet | null;
@@ -38,7 +40,7 @@ export interface CanvasEditorScreenViewProps {
   onEditDetails(): void;
   onExport(): void;
   onDelete(): void;
-  onUpgrade(limit: 'activeTrips' | 'canvases'): void;
+  onUpgrade(limit: PageLimit): void;
   onBack(): void;
 }
 
@@ -50,7 +52,14 @@ function OpenSheet(props: CanvasEditorScreenViewProps): ReactNode {
     case null:
       return null;
     case 'menu':
-      return <EditorMenu onEditDetails={onEditDetails} onExport={onExport} onDelete={onDelete} onClose={closeSheet} />;
+      return (
+        <EditorMenu
+          onEditDetails={onEditDetails}
+          onExport={onExport}
+          onDelete={onDelete}
+          onClose={closeSheet}
+        />
+      );
     case 'inks':
       return <InkSheet onClose={closeSheet} />;
     case 'background':
@@ -91,7 +100,11 @@ export function CanvasEditorScreenView(props: CanvasEditorScreenViewProps): Reac
   return (
     <EditorContext value={editor}>
       <Screen background="card">
-        <EditorHeader dayLabel={dayLabel} onBack={props.onBack} onOpenMenu={() => onSheetChange('menu')} />
+        <EditorHeader
+          dayLabel={dayLabel}
+          onBack={props.onBack}
+          onOpenMenu={() => onSheetChange('menu')}
+        />
         <EditorNotices unreadableCount={unreadableCount} />
         <View style={styles.pageArea}>
           <PageResourcesContext value={resources}>
@@ -99,11 +112,19 @@ export function CanvasEditorScreenView(props: CanvasEditorScreenViewProps): Reac
           </PageResourcesContext>
         </View>
         {exceededLimit ? (
-          <ReadOnlyBanner limit={exceededLimit} onUpgrade={() => props.onUpgrade(exceededLimit)} style={styles.readOnlyBanner} />
+          <ReadOnlyBanner
+            limit={exceededLimit}
+            onUpgrade={() => props.onUpgrade(exceededLimit)}
+            style={styles.readOnlyBanner}
+          />
         ) : (
           <>
             <StyleStrip onOpenInks={openInks} onToggleDotGrid={props.onToggleDotGrid} />
-            <ToolRow onOpenInks={openInks} onPickMedia={onSheetChange} onPickBackground={() => onSheetChange('background')} />
+            <ToolRow
+              onOpenInks={openInks}
+              onPickMedia={onSheetChange}
+              onPickBackground={() => onSheetChange('background')}
+            />
           </>
         )}
       </Screen>

@@ -1,4 +1,9 @@
-import { Gesture, type GestureTouchEvent, type PanGesture, type TouchData } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  type GestureTouchEvent,
+  type PanGesture,
+  type TouchData,
+} from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { moveDrag, pauseDrag, startDrag, type Drag, type DragContext } from '../model/drag';

@@ -1,7 +1,15 @@
 import type { Edit } from './document';
 import { isInk, type CanvasElement } from './elements';
 import { findMinimum } from './findMinimum';
-import { getCenter, getFrameBounds, hasOverlap, PAGE_RECT, type Point, type Rect, type Size } from './geometry';
+import {
+  getCenter,
+  getFrameBounds,
+  hasOverlap,
+  PAGE_RECT,
+  type Point,
+  type Rect,
+  type Size,
+} from './geometry';
 import { getEnclosingFrame } from './selection';
 
 const COPY_OFFSET = 24;
@@ -19,7 +27,8 @@ function reorderGroup(group: readonly CanvasElement[], selection: readonly Canva
   const bounds = getFrameBounds(getEnclosingFrame(selection));
   const startIndex = group.findIndex(isSelected);
   const endIndex = group.findIndex(
-    (element, index) => index > startIndex && !isSelected(element) && hasOverlap(getFrameBounds(element), bounds),
+    (element, index) =>
+      index > startIndex && !isSelected(element) && hasOverlap(getFrameBounds(element), bounds),
   );
   if (startIndex === -1 || endIndex === -1) {
     return { removed: [], added: [] };
@@ -27,16 +36,25 @@ function reorderGroup(group: readonly CanvasElement[], selection: readonly Canva
 
   const range = group.slice(startIndex, endIndex + 1);
   const reordered = [...range.filter(element => !isSelected(element)), ...range.filter(isSelected)];
-  return { removed: range, added: reordered.map((element, index) => ({ ...element, z: range[index]?.z ?? element.z })) };
+  return {
+    removed: range,
+    added: reordered.map((element, index) => ({ ...element, z: range[index]?.z ?? element.z })),
+  };
 }
 
 /**
  * Moves `selection` past the next of `elements` (in z order) that it overlaps, so that each step
  * is visible. Ink and views are reordered separately, because ink always lies above views.
  */
-export function reorderElements(elements: readonly CanvasElement[], selection: readonly CanvasElement[], direction: ReorderDirection): Edit {
+export function reorderElements(
+  elements: readonly CanvasElement[],
+  selection: readonly CanvasElement[],
+  direction: ReorderDirection,
+): Edit {
   const ordered = direction === 'forward' ? elements : [...elements].reverse();
-  const edits = [ordered.filter(isInk), ordered.filter(element => !isInk(element))].map(group => reorderGroup(group, selection));
+  const edits = [ordered.filter(isInk), ordered.filter(element => !isInk(element))].map(group =>
+    reorderGroup(group, selection),
+  );
   return { removed: edits.flatMap(edit => edit.removed), added: edits.flatMap(edit => edit.added) };
 }
 
@@ -54,8 +72,10 @@ export function offsetCopies(elements: readonly CanvasElement[]): CanvasElement[
 }
 
 function getOverlapArea(first: Rect, second: Rect): number {
-  const width = Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
-  const height = Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
+  const width =
+    Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
+  const height =
+    Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
   return Math.max(width, 0) * Math.max(height, 0);
 }
 
@@ -71,6 +91,8 @@ export function findFreeCenter(elements: readonly CanvasElement[], { width, heig
     })),
   );
   return getCenter(
-    findMinimum(candidates, candidate => occupiedRects.reduce((area, rect) => area + getOverlapArea(candidate, rect), 0)),
+    findMinimum(candidates, candidate =>
+      occupiedRects.reduce((area, rect) => area + getOverlapArea(candidate, rect), 0),
+    ),
   );
 }

@@ -106,7 +106,11 @@ export function createImage(
   width: number,
   style: Partial<Omit<ElementDraft<'image'>['payload'], 'mediaId'>> = {},
 ): ElementDraft<'image'> {
-  const { borderWidth = BORDER_WIDTHS.medium, borderColor = canvasColors.inks.white, caption = '' } = style;
+  const {
+    borderWidth = BORDER_WIDTHS.medium,
+    borderColor = canvasColors.inks.white,
+    caption = '',
+  } = style;
   const draft: ElementDraft<'image'> = {
     kind: 'image',
     ...createFrame(center, { width, height: 0 }),

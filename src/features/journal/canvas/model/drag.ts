@@ -6,7 +6,8 @@ import type { ElementStyle } from './styles';
 /** A finger that stays within this many points of where it landed is tapping. */
 const TAP_TOLERANCE = 6;
 
-export type Tool = 'select' | 'pen' | 'smoothingPen' | 'eraser' | 'ruler' | 'text' | 'arrow' | 'callout' | 'star';
+export type Tool =
+  'select' | 'pen' | 'smoothingPen' | 'eraser' | 'ruler' | 'text' | 'arrow' | 'callout' | 'star';
 
 /** The editor's state as the UI thread sees it. */
 export interface DragContext {
@@ -37,13 +38,23 @@ function getDragKind({ tool, selection }: DragContext, point: Point, scale: numb
   if (!selection) {
     return tool;
   }
-  return findHandleAt(selection, point, scale)?.kind ?? (isInsideFrame(selection.outline, point) ? 'move' : tool);
+  return (
+    findHandleAt(selection, point, scale)?.kind ??
+    (isInsideFrame(selection.outline, point) ? 'move' : tool)
+  );
 }
 
 export function startDrag(context: DragContext, point: Point, scale: number): Drag {
   'worklet';
   const stroke = isPenTool(context.tool) ? startStroke(point) : null;
-  return { kind: getDragKind(context, point, scale), start: point, end: point, isTap: true, scale, stroke };
+  return {
+    kind: getDragKind(context, point, scale),
+    start: point,
+    end: point,
+    isTap: true,
+    scale,
+    stroke,
+  };
 }
 
 export function moveDrag(drag: Drag, point: Point): Drag {
@@ -58,5 +69,8 @@ export function moveDrag(drag: Drag, point: Point): Drag {
 
 export function pauseDrag(drag: Drag): Drag {
   'worklet';
-  return { ...drag, stroke: drag.stroke && pauseStroke(drag.stroke, drag.scale, drag.kind === 'smoothingPen') };
+  return {
+    ...drag,
+    stroke: drag.stroke && pauseStroke(drag.stroke, drag.scale, drag.kind === 'smoothingPen'),
+  };
 }

@@ -78,7 +78,10 @@ function getFittedFrame(element: ElementDraft, lineSpacing: number): Frame {
     }
     case 'linedPanel': {
       const panel = { ...element, width: Math.max(width, MIN_PANEL_WIDTH) };
-      return resizeFrame(element, { width: panel.width, height: layOutPanel(panel, lineSpacing).height });
+      return resizeFrame(element, {
+        width: panel.width,
+        height: layOutPanel(panel, lineSpacing).height,
+      });
     }
     case 'image': {
       const { borderWidth } = element.payload;

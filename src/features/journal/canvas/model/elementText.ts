@@ -24,12 +24,18 @@ function replaceText(element: TextualElement, text: string): CanvasElement {
     case 'image': {
       const image = updatePayload(element, { caption: text });
       const addedHeight = layOutImage(image).footerHeight - layOutImage(element).footerHeight;
-      return { ...image, ...resizeFrame(image, { width: image.width, height: image.height + addedHeight }) };
+      return {
+        ...image,
+        ...resizeFrame(image, { width: image.width, height: image.height + addedHeight }),
+      };
     }
     case 'text': {
       const maxWidth = Math.max(element.width, PAGE_RECT.width - PAGE_MARGIN - element.x);
       const width = measureWrappedWidth(text, element.payload.fontSize, maxWidth);
-      return { ...updatePayload(element, { text }), ...resizeFrame(element, { width, height: element.height }) };
+      return {
+        ...updatePayload(element, { text }),
+        ...resizeFrame(element, { width, height: element.height }),
+      };
     }
     default:
       return updatePayload(element, { text });
@@ -37,18 +43,30 @@ function replaceText(element: TextualElement, text: string): CanvasElement {
 }
 
 /** An element that grows past the bottom of the page moves up, and takes the page's width if it must. */
-export function setElementText(element: TextualElement, text: string, lineSpacing: number): CanvasElement {
+export function setElementText(
+  element: TextualElement,
+  text: string,
+  lineSpacing: number,
+): CanvasElement {
   const fitted = fitElement(replaceText(element, text), lineSpacing);
   if (fitted.height <= element.height) {
     return fitted;
   }
-  const fullWidthFrame = { x: PAGE_MARGIN, width: PAGE_RECT.width - 2 * PAGE_MARGIN, height: 0, rotation: 0 };
+  const fullWidthFrame = {
+    x: PAGE_MARGIN,
+    width: PAGE_RECT.width - 2 * PAGE_MARGIN,
+    height: 0,
+    rotation: 0,
+  };
   const isTooTall = fitted.kind !== 'image' && fitted.height > PAGE_RECT.height;
   const sized = isTooTall ? fitElement({ ...fitted, ...fullWidthFrame }, lineSpacing) : fitted;
   return { ...sized, y: Math.min(sized.y, PAGE_RECT.height - sized.height) };
 }
 
-export function createTextFormSchema(element: TextualElement, lineSpacing: number): z.ZodObject<{ text: z.ZodString }> {
+export function createTextFormSchema(
+  element: TextualElement,
+  lineSpacing: number,
+): z.ZodObject<{ text: z.ZodString }> {
   const maxLength = element.kind === 'image' ? MAX_CAPTION_LENGTH : MAX_TEXT_LENGTH;
   return z.object({
     text: z
@@ -56,7 +74,9 @@ export function createTextFormSchema(element: TextualElement, lineSpacing: numbe
       .trim()
       .max(maxLength, { error: `Use at most ${maxLength} characters`, abort: true })
       .refine(
-        text => element.kind === 'image' || setElementText(element, text, lineSpacing).height <= PAGE_RECT.height,
+        text =>
+          element.kind === 'image' ||
+          setElementText(element, text, lineSpacing).height <= PAGE_RECT.height,
         'This is more than one page holds. Move the end to another page.',
       ),
   });

@@ -62,7 +62,10 @@ export function isInk(element: CanvasElement): element is CanvasElement<InkKind>
   return element.kind !== 'text' && element.kind !== 'image' && element.kind !== 'linedPanel';
 }
 
-export function updatePayload<Element extends ElementDraft>(element: Element, changes: Partial<Element['payload']>): Element {
+export function updatePayload<Element extends ElementDraft>(
+  element: Element,
+  changes: Partial<Element['payload']>,
+): Element {
   'worklet';
   return { ...element, payload: { ...element.payload, ...changes } };
 }

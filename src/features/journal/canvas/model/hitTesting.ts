@@ -31,7 +31,12 @@ export function getLineVertices(line: LineElement): Point[] {
 }
 
 /** Compares bounds first, so that only nearby strokes are decoded. */
-function isLineNear(line: LineElement, points: readonly Point[], bounds: Rect, tolerance: number): boolean {
+function isLineNear(
+  line: LineElement,
+  points: readonly Point[],
+  bounds: Rect,
+  tolerance: number,
+): boolean {
   const brush = line.kind === 'stroke' ? line.payload.brush : 'pen';
   const maxDistance = tolerance + getBrushWidth(brush, line.payload.strokeWidth) / 2;
   if (!hasOverlap(getFrameBounds(line), bounds, maxDistance)) {
@@ -41,10 +46,16 @@ function isLineNear(line: LineElement, points: readonly Point[], bounds: Rect, t
   return points.some(point => getDistanceToPolyline(point, vertices) <= maxDistance);
 }
 
-function findTopmostAt<Element extends CanvasElement>(elements: readonly Element[], point: Point, tolerance: number): Element | undefined {
+function findTopmostAt<Element extends CanvasElement>(
+  elements: readonly Element[],
+  point: Point,
+  tolerance: number,
+): Element | undefined {
   const bounds = getBounds([point]);
   const hits = elements.filter(element =>
-    isLine(element) ? isLineNear(element, [point], bounds, tolerance) : isInsideFrame(element, point, tolerance),
+    isLine(element)
+      ? isLineNear(element, [point], bounds, tolerance)
+      : isInsideFrame(element, point, tolerance),
   );
   return hits.at(-1);
 }
@@ -53,7 +64,11 @@ function findTopmostAt<Element extends CanvasElement>(elements: readonly Element
  * Returns the element that a finger at `point` means, among `elements` in z order. A direct hit
  * wins over one within `tolerance`, except that nearby ink wins over the photo or panel below it.
  */
-export function findElementAt<Element extends CanvasElement>(elements: readonly Element[], point: Point, tolerance: number): Element | undefined {
+export function findElementAt<Element extends CanvasElement>(
+  elements: readonly Element[],
+  point: Point,
+  tolerance: number,
+): Element | undefined {
   const ink = elements.filter(element => isInk(element));
   const views = elements.filter(element => !isInk(element));
   return (
@@ -76,10 +91,17 @@ export function findElementsInBox(elements: readonly CanvasElement[], box: Rect)
 }
 
 /** Returns the strokes and ruler lines that an eraser touches as it moves from `start` to `end`. */
-export function findErasedElements(elements: readonly CanvasElement[], start: Point, end: Point, radius: number): CanvasElement[] {
+export function findErasedElements(
+  elements: readonly CanvasElement[],
+  start: Point,
+  end: Point,
+  radius: number,
+): CanvasElement[] {
   const points = resamplePoints([start, end], radius);
   const bounds = getBounds(points);
   return elements.filter(
-    element => (element.kind === 'stroke' || element.kind === 'rulerLine') && isLineNear(element, points, bounds, radius),
+    element =>
+      (element.kind === 'stroke' || element.kind === 'rulerLine') &&
+      isLineNear(element, points, bounds, radius),
   );
 }

@@ -44,7 +44,11 @@ export function extendStroke(stroke: LiveStroke, point: Point, scale: number): L
 }
 
 /** Smooths `stroke`. A recognized shape replaces it only until the finger moves on. */
-export function pauseStroke(stroke: LiveStroke, scale: number, isSnappingEnabled: boolean): LiveStroke {
+export function pauseStroke(
+  stroke: LiveStroke,
+  scale: number,
+  isSnappingEnabled: boolean,
+): LiveStroke {
   'worklet';
   const { inputPoints } = stroke;
   if (inputPoints.length === 1) {
@@ -66,5 +70,7 @@ export function getLiveStrokePath(stroke: LiveStroke): string {
 
 export function getLiveStrokePoints(stroke: LiveStroke): readonly Point[] {
   const { inputCount, smoothedPoints, shape } = stroke.pause;
-  return isPaused(stroke) && shape ? shape : [...smoothedPoints, ...stroke.inputPoints.slice(inputCount)];
+  return isPaused(stroke) && shape
+    ? shape
+    : [...smoothedPoints, ...stroke.inputPoints.slice(inputCount)];
 }

@@ -49,7 +49,10 @@ function getTransformHandles(outline: Frame, scale: number): Handle[] {
   const pointAbove = convertFromLocal(outline, { x: 0, y: -offset });
   return [
     ...getCorners(outline).map((point): Handle => ({ kind: 'scale', point })),
-    { kind: 'rotate', point: pointAbove.y >= 0 ? pointAbove : convertFromLocal(outline, { x: 0, y: offset }) },
+    {
+      kind: 'rotate',
+      point: pointAbove.y >= 0 ? pointAbove : convertFromLocal(outline, { x: 0, y: offset }),
+    },
   ];
 }
 
@@ -71,7 +74,10 @@ function getHandles(element: CanvasElement | null, outline: Frame, scale: number
     case 'linedPanel':
       return [...transformHandles, widthHandle, heightHandle];
     case 'callout': {
-      const tailHandle: Handle = { kind: 'tail', point: convertFromLocal(element, element.payload.tail) };
+      const tailHandle: Handle = {
+        kind: 'tail',
+        point: convertFromLocal(element, element.payload.tail),
+      };
       return [...transformHandles, widthHandle, heightHandle, tailHandle];
     }
     default:
@@ -80,23 +86,34 @@ function getHandles(element: CanvasElement | null, outline: Frame, scale: number
 }
 
 /** `scale` is in points per page unit. */
-export function getSelectionGeometry(elements: readonly CanvasElement[], scale: number): SelectionGeometry | null {
+export function getSelectionGeometry(
+  elements: readonly CanvasElement[],
+  scale: number,
+): SelectionGeometry | null {
   if (elements.length === 0) {
     return null;
   }
   const element = getOnlyElement(elements);
   const frame = getEnclosingFrame(elements);
-  const padLength = (length: number): number => Math.max(length + (2 * OUTLINE_PADDING) / scale, MIN_OUTLINE_SIZE / scale);
+  const padLength = (length: number): number =>
+    Math.max(length + (2 * OUTLINE_PADDING) / scale, MIN_OUTLINE_SIZE / scale);
   const size = { width: padLength(frame.width), height: padLength(frame.height) };
   const outline = createFrame(getCenter(frame), size, frame.rotation);
   return { frame, outline, handles: getHandles(element, outline, scale), element };
 }
 
 /** The handles of a small selection overlap its center, where a drag must still move it. */
-export function findHandleAt(selection: SelectionGeometry, point: Point, scale: number): Handle | null {
+export function findHandleAt(
+  selection: SelectionGeometry,
+  point: Point,
+  scale: number,
+): Handle | null {
   'worklet';
   let nearestHandle: Handle | null = null;
-  let maxDistance = Math.min(HANDLE_TOUCH_RADIUS / scale, getDistance(point, getCenter(selection.frame)));
+  let maxDistance = Math.min(
+    HANDLE_TOUCH_RADIUS / scale,
+    getDistance(point, getCenter(selection.frame)),
+  );
   for (const handle of selection.handles) {
     const distance = getDistance(point, handle.point);
     if (distance <= maxDistance) {

@@ -41,14 +41,22 @@ function getScaleTransform({ start, end }: Drag, frame: Frame): Transform {
   const corner = convertToLocal(frame, start);
   const pivot = getFramePoint(frame, -Math.sign(corner.x), -Math.sign(corner.y));
   const diagonalLength = rotatePoint(subtractPoints(end, pivot), -getAngle(pivot, start)).x;
-  return { ...IDENTITY_TRANSFORM, pivot, scale: clampScale(diagonalLength / getDistance(pivot, start), frame) };
+  return {
+    ...IDENTITY_TRANSFORM,
+    pivot,
+    scale: clampScale(diagonalLength / getDistance(pivot, start), frame),
+  };
 }
 
 function getRotationTransform({ start, end }: Drag, frame: Frame): Transform {
   'worklet';
   const pivot = getCenter(frame);
   const angle = frame.rotation + getAngle(pivot, end) - getAngle(pivot, start);
-  return { ...IDENTITY_TRANSFORM, pivot, rotation: snapAngle(angle, 90, UPRIGHT_TOLERANCE) - frame.rotation };
+  return {
+    ...IDENTITY_TRANSFORM,
+    pivot,
+    rotation: snapAngle(angle, 90, UPRIGHT_TOLERANCE) - frame.rotation,
+  };
 }
 
 /** Returns how `drag` moves, scales or rotates the selection in `frame`. */
@@ -58,7 +66,10 @@ export function getDragTransform(drag: Drag, frame: Frame): Transform {
     case 'select':
     case 'move':
       // The point under the finger stays on the page, so the selection can be reached again.
-      return { ...IDENTITY_TRANSFORM, translation: subtractPoints(clampToPage(drag.end), clampToPage(drag.start)) };
+      return {
+        ...IDENTITY_TRANSFORM,
+        translation: subtractPoints(clampToPage(drag.end), clampToPage(drag.start)),
+      };
     case 'scale':
       return getScaleTransform(drag, frame);
     case 'rotate':
@@ -87,9 +98,15 @@ export function reshapeElement(element: CanvasElement, drag: Drag): CanvasElemen
   }
   switch (drag.kind) {
     case 'width':
-      return { ...element, ...resizeFrame(element, { width: Math.max(width + offset.x, MIN_SIDE_LENGTH), height }) };
+      return {
+        ...element,
+        ...resizeFrame(element, { width: Math.max(width + offset.x, MIN_SIDE_LENGTH), height }),
+      };
     case 'height':
-      return { ...element, ...resizeFrame(element, { width, height: Math.max(height + offset.y, MIN_SIDE_LENGTH) }) };
+      return {
+        ...element,
+        ...resizeFrame(element, { width, height: Math.max(height + offset.y, MIN_SIDE_LENGTH) }),
+      };
     case 'lineStart':
       return { ...element, ...createLineFrame(movePoint(lineStart, drag), lineEnd) };
     case 'lineEnd':

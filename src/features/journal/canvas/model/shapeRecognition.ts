@@ -76,7 +76,11 @@ function fitEllipse(loop: readonly Point[]): Point[] {
   const { center, varianceX, varianceY, covariance } = getAreaMoments(loop);
   const rotation = (Math.atan2(2 * covariance, varianceX - varianceY) * 90) / Math.PI;
   const aligned = getAreaMoments(loop.map(point => rotatePoint(point, -rotation)));
-  const frame = createFrame(center, { width: 0, height: 0 }, snapAngle(rotation, 90, UPRIGHT_TOLERANCE));
+  const frame = createFrame(
+    center,
+    { width: 0, height: 0 },
+    snapAngle(rotation, 90, UPRIGHT_TOLERANCE),
+  );
   return Array.from({ length: SAMPLE_COUNT }, (_, index) => {
     const angle = (2 * Math.PI * index) / SAMPLE_COUNT;
     return convertFromLocal(frame, {
@@ -96,7 +100,9 @@ function fitRectangle(loop: readonly Point[]): Point[] {
   });
   const { varianceX, varianceY } = getAreaMoments(loop.map(point => rotatePoint(point, -rotation)));
   const size = { width: Math.sqrt(12 * varianceX), height: Math.sqrt(12 * varianceY) };
-  return getCorners(createFrame(getAreaMoments(loop).center, size, snapAngle(rotation, 90, UPRIGHT_TOLERANCE)));
+  return getCorners(
+    createFrame(getAreaMoments(loop).center, size, snapAngle(rotation, 90, UPRIGHT_TOLERANCE)),
+  );
 }
 
 function fitTriangle(loop: readonly Point[]): Point[] {
@@ -113,7 +119,8 @@ function getFitError(loop: readonly Point[], outline: readonly Point[]): number 
   const size = Math.sqrt(getAreaMoments(loop).area);
   const errors = loop.map(point => getDistanceToPolyline(point, outline) / size);
   const perimeterRatio = getPolylineLength(closePolygon(loop)) / getPolylineLength(outline);
-  const isSimilar = Math.max(...errors) <= MAX_ERROR && Math.abs(perimeterRatio - 1) <= MAX_PERIMETER_DIFFERENCE;
+  const isSimilar =
+    Math.max(...errors) <= MAX_ERROR && Math.abs(perimeterRatio - 1) <= MAX_PERIMETER_DIFFERENCE;
   return isSimilar ? errors.reduce((sum, error) => sum + error) / errors.length : Infinity;
 }
 

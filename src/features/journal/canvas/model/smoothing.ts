@@ -16,7 +16,9 @@ export function resamplePoints(points: readonly Point[], spacing: number): Point
     const previous = points[index - 1] ?? point;
     const distance = getDistance(previous, point);
     while (samples.length < segmentCount && samples.length * step <= traveledLength + distance) {
-      samples.push(interpolatePoints(previous, point, (samples.length * step - traveledLength) / distance));
+      samples.push(
+        interpolatePoints(previous, point, (samples.length * step - traveledLength) / distance),
+      );
     }
     traveledLength += distance;
   });
@@ -29,7 +31,9 @@ function applyLaplacian(points: readonly Point[], weight: number): Point[] {
   return points.map((point, index) => {
     const previous = points[index - 1];
     const next = points[index + 1];
-    return previous && next ? interpolatePoints(point, interpolatePoints(previous, next, 0.5), weight) : point;
+    return previous && next
+      ? interpolatePoints(point, interpolatePoints(previous, next, 0.5), weight)
+      : point;
   });
 }
 

@@ -58,7 +58,9 @@ export function getCommonStyle(elements: readonly CanvasElement[]): Partial<Elem
 }
 
 export function setElementColor(element: CanvasElement, color: string): CanvasElement {
-  return element.kind === 'image' ? updatePayload(element, { borderColor: color }) : updatePayload(element, { color });
+  return element.kind === 'image'
+    ? updatePayload(element, { borderColor: color })
+    : updatePayload(element, { color });
 }
 
 export function setElementSize(element: CanvasElement, size: SizeName): CanvasElement {
@@ -67,12 +69,18 @@ export function setElementSize(element: CanvasElement, size: SizeName): CanvasEl
       return updatePayload(element, { borderWidth: BORDER_WIDTHS[size] });
     case 'text': {
       const factor = FONT_SIZES[size] / element.payload.fontSize;
-      const frame = resizeFrame(element, { width: element.width * factor, height: element.height * factor });
+      const frame = resizeFrame(element, {
+        width: element.width * factor,
+        height: element.height * factor,
+      });
       return updatePayload({ ...element, ...frame }, { fontSize: FONT_SIZES[size] });
     }
     case 'star': {
       const diameter = 2 * STAR_RADII[size];
-      return { ...element, ...createFrame(getCenter(element), { width: diameter, height: diameter }, element.rotation) };
+      return {
+        ...element,
+        ...createFrame(getCenter(element), { width: diameter, height: diameter }, element.rotation),
+      };
     }
     case 'linedPanel':
       return element;

@@ -46,7 +46,10 @@ function getDrawnCallout({ start, end, isTap }: Drag, style: LineStyle): ShapeDr
   const x = clamp(getCenter(box).x - width / 2, 0, PAGE_RECT.width - width);
   const y = clamp(getCenter(box).y - height / 2, 0, PAGE_RECT.height - height);
   const tipBelowY = y + height + CALLOUT_TAIL_LENGTH;
-  const tailTip = { x: x + width / 4, y: tipBelowY <= PAGE_RECT.height ? tipBelowY : y - CALLOUT_TAIL_LENGTH };
+  const tailTip = {
+    x: x + width / 4,
+    y: tipBelowY <= PAGE_RECT.height ? tipBelowY : y - CALLOUT_TAIL_LENGTH,
+  };
   return createCallout({ x, y, width, height }, tailTip, '', style);
 }
 
@@ -64,7 +67,9 @@ export function getDrawnShape(drag: Drag, style: ElementStyle): ShapeDraft | nul
     case 'arrow':
       return isTap ? null : createLine('arrow', start, clampToPage(end), lineStyle);
     case 'star': {
-      const radius = isTap ? STAR_RADII[style.size] : Math.max(getDistance(start, end), MIN_STAR_RADIUS);
+      const radius = isTap
+        ? STAR_RADII[style.size]
+        : Math.max(getDistance(start, end), MIN_STAR_RADIUS);
       return createStar(start, radius, style.color);
     }
     case 'callout':

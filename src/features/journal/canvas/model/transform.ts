@@ -18,9 +18,17 @@ export interface Transform {
   translation: Point;
 }
 
-export const IDENTITY_TRANSFORM: Transform = { pivot: ORIGIN, scale: 1, rotation: 0, translation: ORIGIN };
+export const IDENTITY_TRANSFORM: Transform = {
+  pivot: ORIGIN,
+  scale: 1,
+  rotation: 0,
+  translation: ORIGIN,
+};
 
-export function transformPoint(point: Point, { pivot, scale, rotation, translation }: Transform): Point {
+export function transformPoint(
+  point: Point,
+  { pivot, scale, rotation, translation }: Transform,
+): Point {
   'worklet';
   const offset = rotatePoint(scalePoint(subtractPoints(point, pivot), scale), rotation);
   return addPoints(addPoints(pivot, offset), translation);
@@ -37,7 +45,10 @@ function scalePayload(element: CanvasElement, factor: number): CanvasElement {
       return updatePayload(element, { fontSize: element.payload.fontSize * factor });
     case 'callout': {
       const { fontSize, tail } = element.payload;
-      return updatePayload(element, { fontSize: fontSize * factor, tail: scalePoint(tail, factor) });
+      return updatePayload(element, {
+        fontSize: fontSize * factor,
+        tail: scalePoint(tail, factor),
+      });
     }
     default:
       return element;

@@ -76,9 +76,7 @@ const ElementView = memo(function ElementView({
   isHidden,
 }: ElementViewProps & { isHidden: boolean }): ReactNode {
   return (
-    <View
-      style={[getFrameStyle(element, scale), isHidden && styles.hidden]}
-    >
+    <View style={[getFrameStyle(element, scale), isHidden && styles.hidden]}>
       <ElementContent element={element} scale={scale} />
     </View>
   );

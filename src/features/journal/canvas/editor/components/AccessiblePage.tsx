@@ -3,7 +3,14 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { moveDrag, startDrag, type DragContext } from '../../model/drag';
 import type { ElementKind } from '../../model/elements';
 import { getElementText, isTextual } from '../../model/elementText';
-import { addPoints, clampToPage, getCenter, PAGE_RECT, subtractPoints, type Frame } from '../../model/geometry';
+import {
+  addPoints,
+  clampToPage,
+  getCenter,
+  PAGE_RECT,
+  subtractPoints,
+  type Frame,
+} from '../../model/geometry';
 import { clampScale } from '../../model/selectionDrags';
 import { IDENTITY_TRANSFORM, type Transform } from '../../model/transform';
 import { commitDrag } from '../state/dragCommands';
@@ -33,11 +40,14 @@ type PageActions = Record<string, () => void>;
 function selectNextElement(editor: Editor): void {
   const elements = listPageElements(editor);
   const [selectedElement] = editor.store.getState().selection;
-  const nextElement = elements[(elements.findIndex(element => element === selectedElement) + 1) % elements.length];
+  const nextElement =
+    elements[(elements.findIndex(element => element === selectedElement) + 1) % elements.length];
   if (nextElement) {
     selectElements(editor, [nextElement]);
     const text = isTextual(nextElement) ? getElementText(nextElement) : '';
-    AccessibilityInfo.announceForAccessibility(`${KIND_LABELS[nextElement.kind]} selected. ${text}`);
+    AccessibilityInfo.announceForAccessibility(
+      `${KIND_LABELS[nextElement.kind]} selected. ${text}`,
+    );
   }
 }
 
@@ -49,7 +59,8 @@ function applyToolAtCenter(editor: Editor, context: DragContext): void {
 
 function getTransformActions(editor: Editor, frame: Frame): PageActions {
   const pivot = getCenter(frame);
-  const applyTransform = (changes: Partial<Transform>): void => transformSelection(editor, { ...IDENTITY_TRANSFORM, pivot, ...changes });
+  const applyTransform = (changes: Partial<Transform>): void =>
+    transformSelection(editor, { ...IDENTITY_TRANSFORM, pivot, ...changes });
   const moveSelection = (x: number, y: number): void =>
     applyTransform({ translation: subtractPoints(clampToPage(addPoints(pivot, { x, y })), pivot) });
 
@@ -69,13 +80,19 @@ function getPageActions(editor: Editor, context: DragContext): PageActions {
   const isDrawingTool = context.tool !== 'select' && context.tool !== 'eraser';
   return {
     'Select next item': () => selectNextElement(editor),
-    ...(isDrawingTool && { 'Use the tool in the middle': () => applyToolAtCenter(editor, context) }),
+    ...(isDrawingTool && {
+      'Use the tool in the middle': () => applyToolAtCenter(editor, context),
+    }),
     ...(context.selection && getTransformActions(editor, context.selection.frame)),
   };
 }
 
 /** Offers screen readers an action in place of each tap and drag on the page. */
-export const AccessiblePage = memo(function AccessiblePage({ context }: { context: DragContext }): ReactNode {
+export const AccessiblePage = memo(function AccessiblePage({
+  context,
+}: {
+  context: DragContext;
+}): ReactNode {
   const editor = useEditor();
   const actions = editor.isReadOnly ? {} : getPageActions(editor, context);
   return (

@@ -37,9 +37,18 @@ function SourcePage({ canvas, resources, width }: PreviewProps): ReactNode {
   return <CanvasPage content={{ ...resources, canvas, elements }} width={width} />;
 }
 
-function BackgroundPreview({ choice, canvas, resources, width }: PreviewProps & { choice: BackgroundChoice }): ReactNode {
+function BackgroundPreview({
+  choice,
+  canvas,
+  resources,
+  width,
+}: PreviewProps & { choice: BackgroundChoice }): ReactNode {
   if (typeof choice === 'string') {
-    const content = { ...resources, canvas: { ...canvas, backgroundType: choice }, elements: NO_ELEMENTS };
+    const content = {
+      ...resources,
+      canvas: { ...canvas, backgroundType: choice },
+      elements: NO_ELEMENTS,
+    };
     return <CanvasPage content={content} width={width} />;
   }
   return choice.thumbnailPath !== null && choice.thumbnailRevision === choice.revision ? (
@@ -57,21 +66,50 @@ interface BackgroundSheetProps {
   onClose(): void;
 }
 
-function BackgroundTile({ choice, canvas, resources, onSelect }: BackgroundSheetProps & { choice: BackgroundChoice }): ReactNode {
+function BackgroundTile({
+  choice,
+  canvas,
+  resources,
+  onSelect,
+}: BackgroundSheetProps & { choice: BackgroundChoice }): ReactNode {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const isPlain = typeof choice === 'string';
   const label = isPlain ? PLAIN_LABELS[choice] : choice.title;
-  const isSelected = isPlain ? choice === canvas.backgroundType : choice.id === canvas.backgroundCanvasId;
+  const isSelected = isPlain
+    ? choice === canvas.backgroundType
+    : choice.id === canvas.backgroundCanvasId;
 
   return (
-    <Touchable role="radio" aria-label={label} aria-checked={isSelected} onPress={() => onSelect(choice)} style={styles.tile}>
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onSelect(choice)}
+      style={styles.tile}
+    >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <View aria-hidden onLayout={event => setWidth(event.nativeEvent.layout.width)} style={styles.preview}>
-          {width > 0 && <BackgroundPreview choice={choice} canvas={canvas} resources={resources} width={width} />}
+        <View
+          aria-hidden
+          onLayout={event => setWidth(event.nativeEvent.layout.width)}
+          style={styles.preview}
+        >
+          {width > 0 && (
+            <BackgroundPreview
+              choice={choice}
+              canvas={canvas}
+              resources={resources}
+              width={width}
+            />
+          )}
         </View>
       </View>
-      <Text variant="detailStrong" color={isSelected ? 'primary' : 'text'} align="center" numberOfLines={2}>
+      <Text
+        variant="detailStrong"
+        color={isSelected ? 'primary' : 'text'}
+        align="center"
+        numberOfLines={2}
+      >
         {label}
       </Text>
     </Touchable>

@@ -29,23 +29,44 @@ function ZoomablePage({ size }: { size: Size }): ReactNode {
   const state = useGestureState();
   const handlers = useDragHandlers(state);
 
-  const projection = useMemo(() => ({ scale: viewport.scale, visibleRect: getVisibleRect(viewport, size) }), [viewport, size]);
-  const selection = useMemo(() => getSelectionGeometry(selectedElements, scale), [selectedElements, scale]);
+  const projection = useMemo(
+    () => ({ scale: viewport.scale, visibleRect: getVisibleRect(viewport, size) }),
+    [viewport, size],
+  );
+  const selection = useMemo(
+    () => getSelectionGeometry(selectedElements, scale),
+    [selectedElements, scale],
+  );
   const context = useMemo(
     () => ({ tool, style, selection: isSelectionLocked ? null : selection }),
     [tool, style, selection, isSelectionLocked],
   );
   const gesture = useMemo(
-    () => createCanvasGesture({ state, handlers, context, isReadOnly, size, liveViewport, onViewportChange: commitViewport }),
+    () =>
+      createCanvasGesture({
+        state,
+        handlers,
+        context,
+        isReadOnly,
+        size,
+        liveViewport,
+        onViewportChange: commitViewport,
+      }),
     [state, handlers, context, isReadOnly, size, liveViewport, commitViewport],
   );
 
   // The page is laid out at `scale`, which keeps ink sharp, and scaled back to page units. The live
   // transform thus never depends on what React has drawn, and the two cannot be a frame apart.
-  const pageStyle = { width: PAGE_RECT.width * scale, height: PAGE_RECT.height * scale, transform: [{ scale: 1 / scale }] };
+  const pageStyle = {
+    width: PAGE_RECT.width * scale,
+    height: PAGE_RECT.height * scale,
+    transform: [{ scale: 1 / scale }],
+  };
   const liveStyle = useAnimatedStyle(() => {
     const { offset, scale: liveScale } = liveViewport.get();
-    return { transform: [{ translateX: offset.x }, { translateY: offset.y }, { scale: liveScale }] };
+    return {
+      transform: [{ translateX: offset.x }, { translateY: offset.y }, { scale: liveScale }],
+    };
   });
 
   return (
@@ -55,14 +76,22 @@ function ZoomablePage({ size }: { size: Size }): ReactNode {
           <Animated.View style={[styles.transformedLayer, liveStyle]}>
             <View style={[styles.transformedLayer, pageStyle]}>
               <PageLayers projection={projection} context={context} gestureState={state} />
-              {selection && !isDragging && <SelectionHandles selection={selection} scale={scale} isLocked={isSelectionLocked} />}
+              {selection && !isDragging && (
+                <SelectionHandles
+                  selection={selection}
+                  scale={scale}
+                  isLocked={isSelectionLocked}
+                />
+              )}
             </View>
           </Animated.View>
         </View>
       </GestureDetector>
       {tool === 'ruler' && <RulerAngle gestureState={state} />}
       <ZoomButton zoom={zoom} onPress={resetViewport} />
-      {selection && !isDragging && <SelectionActions selection={selection} viewport={viewport} size={size} />}
+      {selection && !isDragging && (
+        <SelectionActions selection={selection} viewport={viewport} size={size} />
+      )}
     </>
   );
 }

@@ -16,7 +16,13 @@ interface DraggedLayerProps {
 }
 
 /** Moves, scales and rotates `children` with the drag, on the UI thread. */
-export function DraggedLayer({ drag, frame, scale, isVisible, children }: DraggedLayerProps): ReactNode {
+export function DraggedLayer({
+  drag,
+  frame,
+  scale,
+  isVisible,
+  children,
+}: DraggedLayerProps): ReactNode {
   const animatedStyle = useAnimatedStyle(() => {
     const currentDrag = drag.get();
     const transform = currentDrag ? getDragTransform(currentDrag, frame) : IDENTITY_TRANSFORM;

@@ -29,17 +29,37 @@ export function EditorHeader({ dayLabel, onBack, onOpenMenu }: EditorHeaderProps
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label="Back" iconSize={24} onPress={onBack} />
       <View style={styles.titles}>
-        <Text role="heading" variant="subheading" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Text
+          role="heading"
+          variant="subheading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {editor.canvas.title}
         </Text>
-        <Text variant="caption" color={hasUnsavedEdits ? 'danger' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Text
+          variant="caption"
+          color={hasUnsavedEdits ? 'danger' : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {dayLabel} · {hasUnsavedEdits ? 'Not saved' : savedStatus}
         </Text>
       </View>
       {!editor.isReadOnly && (
         <>
-          <IconButton icon={Undo2} label="Undo" isDisabled={!hasUndoStep} onPress={() => applyHistoryStep(editor, 'undo')} />
-          <IconButton icon={Redo2} label="Redo" isDisabled={!hasRedoStep} onPress={() => applyHistoryStep(editor, 'redo')} />
+          <IconButton
+            icon={Undo2}
+            label="Undo"
+            isDisabled={!hasUndoStep}
+            onPress={() => applyHistoryStep(editor, 'undo')}
+          />
+          <IconButton
+            icon={Redo2}
+            label="Redo"
+            isDisabled={!hasRedoStep}
+            onPress={() => applyHistoryStep(editor, 'redo')}
+          />
         </>
       )}
       <IconButton icon={Ellipsis} label="Page menu" onPress={onOpenMenu} />

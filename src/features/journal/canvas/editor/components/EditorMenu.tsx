@@ -17,7 +17,12 @@ interface EditorMenuProps {
   onClose(): void;
 }
 
-export function EditorMenu({ onEditDetails, onExport, onDelete, onClose }: EditorMenuProps): ReactNode {
+export function EditorMenu({
+  onEditDetails,
+  onExport,
+  onDelete,
+  onClose,
+}: EditorMenuProps): ReactNode {
   const editor = useEditor();
   const isEmpty = useEditorState(state => state.history.document.length === 0);
   const hasSelection = useEditorState(state => state.selection.length > 0);
@@ -25,9 +30,24 @@ export function EditorMenu({ onEditDetails, onExport, onDelete, onClose }: Edito
   const hasUnsavedEdits = useHasUnsavedEdits();
 
   const editActions: SheetAction[] = [
-    { icon: SquareDashedMousePointer, label: 'Select all', isDisabled: isEmpty, onPress: () => selectAll(editor) },
-    { icon: ClipboardCopy, label: 'Copy', isDisabled: !hasSelection, onPress: () => copySelection(editor) },
-    { icon: ClipboardPaste, label: 'Paste', isDisabled: !hasClipboardContent, onPress: () => pasteClipboard(editor) },
+    {
+      icon: SquareDashedMousePointer,
+      label: 'Select all',
+      isDisabled: isEmpty,
+      onPress: () => selectAll(editor),
+    },
+    {
+      icon: ClipboardCopy,
+      label: 'Copy',
+      isDisabled: !hasSelection,
+      onPress: () => copySelection(editor),
+    },
+    {
+      icon: ClipboardPaste,
+      label: 'Paste',
+      isDisabled: !hasClipboardContent,
+      onPress: () => pasteClipboard(editor),
+    },
     { icon: Pencil, label: 'Rename or change day', onPress: onEditDetails },
   ];
   const actions: SheetAction[] = [

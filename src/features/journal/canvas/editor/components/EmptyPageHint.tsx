@@ -20,12 +20,16 @@ interface EmptyPageHintProps {
 export function EmptyPageHint({ gestureState: { drag }, scale }: EmptyPageHintProps): ReactNode {
   const { type, backgroundType } = useEditor().canvas;
   const animatedStyle = useAnimatedStyle(() => ({ opacity: drag.get() ? 0 : 1 }));
-  const color = backgroundType === 'nightSky' ? canvasColors.inks.periwinkle : themes.light.colors.muted;
+  const color =
+    backgroundType === 'nightSky' ? canvasColors.inks.periwinkle : themes.light.colors.muted;
 
   return (
     backgroundType !== 'canvas' && (
       <Animated.View style={[styles.container, animatedStyle]}>
-        <Text allowFontScaling={false} style={[styles.hint, { color, fontSize: FONT_SIZE * scale }]}>
+        <Text
+          allowFontScaling={false}
+          style={[styles.hint, { color, fontSize: FONT_SIZE * scale }]}
+        >
           {HINTS[type]}
         </Text>
       </Animated.View>

@@ -43,7 +43,11 @@ export function InkSheet({ onClose }: { onClose(): void }): ReactNode {
         <View role="radiogroup" aria-label="Pen style" style={styles.grid}>
           {BRUSHES.map(brush => (
             <View key={brush} style={styles.cell}>
-              <ToolButton {...BRUSH_OPTIONS[brush]} isSelected={brush === activeBrush} onPress={() => selectBrush(brush)} />
+              <ToolButton
+                {...BRUSH_OPTIONS[brush]}
+                isSelected={brush === activeBrush}
+                onPress={() => selectBrush(brush)}
+              />
             </View>
           ))}
         </View>
@@ -51,7 +55,11 @@ export function InkSheet({ onClose }: { onClose(): void }): ReactNode {
       <View role="radiogroup" aria-label="Ink" style={styles.grid}>
         {INK_NAMES.map(name => (
           <View key={name} style={styles.cell}>
-            <InkSwatch name={name} isSelected={canvasColors.inks[name] === color} onPress={() => selectInk(name)} />
+            <InkSwatch
+              name={name}
+              isSelected={canvasColors.inks[name] === color}
+              onPress={() => selectInk(name)}
+            />
           </View>
         ))}
       </View>

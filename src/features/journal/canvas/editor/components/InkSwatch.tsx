@@ -17,7 +17,13 @@ interface InkSwatchProps {
 export function InkSwatch({ name, isSelected, onPress }: InkSwatchProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable role="radio" aria-label={`Ink: ${name}`} aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable
+      role="radio"
+      aria-label={`Ink: ${name}`}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={[styles.swatch, { backgroundColor: canvasColors.inks[name] }]} />
       </View>
@@ -26,8 +32,20 @@ export function InkSwatch({ name, isSelected, onPress }: InkSwatchProps): ReactN
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { flexGrow: 1, width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    flexGrow: 1,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   ring: { padding: 2.5, borderRadius: radii.pill, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.primary },
-  swatch: { width: 25, height: 25, borderRadius: radii.pill, borderWidth: 1, borderColor: `${colors.controlOutline}80` },
+  swatch: {
+    width: 25,
+    height: 25,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: `${colors.controlOutline}80`,
+  },
 }));

@@ -21,7 +21,12 @@ const ROUND_ENDS = { strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 const ERASED_INK_MASK_WIDTH = 8;
 
 /** `guideStyle` is for what is not ink: the selection box, a resized frame and the eraser. */
-function getPreviewStyle({ tool, style, selection }: DragContext, brush: Brush, guideStyle: InkStyle, scale: number): InkStyle {
+function getPreviewStyle(
+  { tool, style, selection }: DragContext,
+  brush: Brush,
+  guideStyle: InkStyle,
+  scale: number,
+): InkStyle {
   const payload = selection?.element?.payload;
   switch (tool) {
     case 'select':
@@ -57,24 +62,40 @@ interface LiveLayerProps {
 }
 
 /** Draws what follows the finger, from the UI thread, and marks each element of a multiple selection. */
-export const LiveLayer = memo(function LiveLayer({ projection, context, gestureState }: LiveLayerProps): ReactNode {
+export const LiveLayer = memo(function LiveLayer({
+  projection,
+  context,
+  gestureState,
+}: LiveLayerProps): ReactNode {
   const { drag, dragStartTime, pendingPaths, erasedPath } = gestureState;
   const brush = useEditorState(state => state.brush);
   const selection = useEditorState(state => state.selection);
-  const hasPreview = useEditorState(state => state.tool !== 'select' || state.selectionDrag !== null);
+  const hasPreview = useEditorState(
+    state => state.tool !== 'select' || state.selectionDrag !== null,
+  );
   const color = getSelectionColor(useEditor().canvas);
-  const guideStyle = { stroke: color, strokeWidth: 1 / projection.scale, fill: color, fillOpacity: 0.08 };
+  const guideStyle = {
+    stroke: color,
+    strokeWidth: 1 / projection.scale,
+    fill: color,
+    fillOpacity: 0.08,
+  };
 
   const animatedProps = useAnimatedProps(() => {
     const currentDrag = drag.get();
-    const activePath = currentDrag && dragStartTime.get() !== null ? getPreviewPath(currentDrag, context) : '';
+    const activePath =
+      currentDrag && dragStartTime.get() !== null ? getPreviewPath(currentDrag, context) : '';
     return { d: pendingPaths.get().join('') + activePath };
   });
 
   return (
     <PageSvg projection={projection}>
       {selection.length > 1 && (
-        <Path d={selection.map(element => getPolygonPath(getCorners(element))).join('')} {...guideStyle} strokeOpacity={0.45} />
+        <Path
+          d={selection.map(element => getPolygonPath(getCorners(element))).join('')}
+          {...guideStyle}
+          strokeOpacity={0.45}
+        />
       )}
       {context.tool === 'eraser' && <ErasedInkMask erasedPath={erasedPath} />}
       {hasPreview && (

@@ -36,7 +36,10 @@ export function PageLayers({ projection, context, gestureState }: PageLayersProp
 
   const selectedChunks = useMemo(() => createDocument(selection), [selection]);
   const inkChunks = useMemo(
-    () => (selectionDrag ? applyEdit(document, { removed: selection.filter(isInk), added: [] }) : document),
+    () =>
+      selectionDrag
+        ? applyEdit(document, { removed: selection.filter(isInk), added: [] })
+        : document,
     [document, selection, selectionDrag],
   );
   const hiddenIds = useMemo(
@@ -48,11 +51,18 @@ export function PageLayers({ projection, context, gestureState }: PageLayersProp
     <View testID="canvas-page" style={styles.page}>
       <PageBackground canvas={canvas} projection={projection} />
       <AccessiblePage context={context} />
-      {document.length === 0 && !isReadOnly && <EmptyPageHint gestureState={gestureState} scale={scale} />}
+      {document.length === 0 && !isReadOnly && (
+        <EmptyPageHint gestureState={gestureState} scale={scale} />
+      )}
       <ViewLayer chunks={document} scale={scale} hiddenIds={hiddenIds} />
       {frame && (
         // The copies mount with the selection, so that a photo has loaded before it is dragged.
-        <DraggedLayer drag={gestureState.drag} frame={frame} scale={scale} isVisible={isTransforming}>
+        <DraggedLayer
+          drag={gestureState.drag}
+          frame={frame}
+          scale={scale}
+          isVisible={isTransforming}
+        >
           <ViewLayer chunks={selectedChunks} scale={scale} />
         </DraggedLayer>
       )}

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import Animated, { useAnimatedProps, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 import { canvasColors, radii, spacing, typography } from '../../../../../theme/tokens';
 import { getRulerAngle } from '../../model/toolDrags';
 import type { GestureState } from '../hooks/useGestureState';
@@ -13,14 +17,22 @@ export function RulerAngle({ gestureState }: { gestureState: GestureState }): Re
   const { drag, dragStartTime } = gestureState;
   const text = useDerivedValue(() => {
     const currentDrag = drag.get();
-    return currentDrag && !currentDrag.isTap && dragStartTime.get() !== null ? `${getRulerAngle(currentDrag)}°` : '';
+    return currentDrag && !currentDrag.isTap && dragStartTime.get() !== null
+      ? `${getRulerAngle(currentDrag)}°`
+      : '';
   });
   const animatedProps = useAnimatedProps(() => ({ text: text.get(), defaultValue: '' }));
   const animatedStyle = useAnimatedStyle(() => ({ opacity: text.get() === '' ? 0 : 1 }));
 
   return (
     <Animated.View aria-hidden style={[styles.badge, animatedStyle]}>
-      <AnimatedTextInput testID="ruler-angle" readOnly allowFontScaling={false} animatedProps={animatedProps} style={styles.text} />
+      <AnimatedTextInput
+        testID="ruler-angle"
+        readOnly
+        allowFontScaling={false}
+        animatedProps={animatedProps}
+        style={styles.text}
+      />
     </Animated.View>
   );
 }

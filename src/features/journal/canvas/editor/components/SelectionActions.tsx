@@ -19,7 +19,12 @@ import type { SelectionGeometry } from '../../model/selection';
 import { convertToScreen, type Viewport } from '../../model/viewport';
 import { copySelection } from '../state/clipboard';
 import { isLocked, useEditor, type Editor } from '../state/editor';
-import { deleteSelection, duplicateSelection, reorderSelection, toggleBorder } from '../state/selectionCommands';
+import {
+  deleteSelection,
+  duplicateSelection,
+  reorderSelection,
+  toggleBorder,
+} from '../state/selectionCommands';
 import { editText } from '../state/textCommands';
 
 /** Keeps the bar clear of the handles' touch targets. */
@@ -47,8 +52,16 @@ function listActions(editor: Editor, element: CanvasElement | null): SelectionAc
   const actions = [
     getPrimaryAction(editor, element),
     { icon: Copy, label: 'Duplicate', onPress: () => duplicateSelection(editor) },
-    { icon: LayersArrowUp, label: 'Bring forward', onPress: () => reorderSelection(editor, 'forward') },
-    { icon: LayersArrowDown, label: 'Send backward', onPress: () => reorderSelection(editor, 'backward') },
+    {
+      icon: LayersArrowUp,
+      label: 'Bring forward',
+      onPress: () => reorderSelection(editor, 'forward'),
+    },
+    {
+      icon: LayersArrowDown,
+      label: 'Send backward',
+      onPress: () => reorderSelection(editor, 'backward'),
+    },
   ];
   if (!element || !isTextual(element)) {
     return actions;
@@ -64,8 +77,13 @@ interface SelectionActionsProps {
 }
 
 /** Below the selection, or above it when space runs out, and always on screen. */
-function getBarPosition({ selection, viewport, size }: SelectionActionsProps, buttonCount: number): { left: number; top: number } {
-  const bounds = getBounds(selection.handles.map(handle => convertToScreen(viewport, handle.point)));
+function getBarPosition(
+  { selection, viewport, size }: SelectionActionsProps,
+  buttonCount: number,
+): { left: number; top: number } {
+  const bounds = getBounds(
+    selection.handles.map(handle => convertToScreen(viewport, handle.point)),
+  );
   const width = buttonCount * sizes.touchTarget + 2 * spacing.xs;
   const maxTop = size.height - sizes.touchTarget - spacing.xs;
   const topBelow = bounds.y + bounds.height + HANDLE_CLEARANCE;
@@ -82,11 +100,21 @@ export function SelectionActions(props: SelectionActionsProps): ReactNode {
   const actions = listActions(editor, props.selection.element);
 
   return (
-    <View role="toolbar" aria-label="Selection" style={[styles.bar, getBarPosition(props, actions.length + 1)]}>
+    <View
+      role="toolbar"
+      aria-label="Selection"
+      style={[styles.bar, getBarPosition(props, actions.length + 1)]}
+    >
       {actions.map(action => (
         <IconButton key={action.label} {...action} iconSize={20} />
       ))}
-      <IconButton icon={Trash2} label="Delete" color="danger" iconSize={20} onPress={() => deleteSelection(editor)} />
+      <IconButton
+        icon={Trash2}
+        label="Delete"
+        color="danger"
+        iconSize={20}
+        onPress={() => deleteSelection(editor)}
+      />
     </View>
   );
 }

@@ -43,7 +43,10 @@ export function SelectionHandles({ selection, scale, isLocked }: SelectionHandle
           style={[
             styles.handle,
             kind === 'rotate' && styles.rotationHandle,
-            getFrameStyle(createFrame(scalePoint(point, scale), HANDLE_SIZES[kind], outline.rotation), 1),
+            getFrameStyle(
+              createFrame(scalePoint(point, scale), HANDLE_SIZES[kind], outline.rotation),
+              1,
+            ),
           ]}
         >
           {kind === 'rotate' && <RotateCw color={inks.white} size={14} strokeWidth={2.5} />}
@@ -55,6 +58,15 @@ export function SelectionHandles({ selection, scale, isLocked }: SelectionHandle
 
 const styles = StyleSheet.create({
   outline: { borderWidth: 1.5 },
-  handle: { borderRadius: radii.pill, borderWidth: 2, borderColor: selectionColor, backgroundColor: inks.white },
-  rotationHandle: { alignItems: 'center', justifyContent: 'center', backgroundColor: selectionColor },
+  handle: {
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: selectionColor,
+    backgroundColor: inks.white,
+  },
+  rotationHandle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: selectionColor,
+  },
 });

@@ -28,10 +28,18 @@ export function SizeButton({ size, subject, isSelected, onPress }: SizeButtonPro
   const color = isSelected ? 'text' : 'muted';
 
   return (
-    <Touchable role="radio" aria-label={`Size: ${size}`} aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable
+      role="radio"
+      aria-label={`Size: ${size}`}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.tile, isSelected && styles.selectedTile]}>
         {subject === 'line' ? (
-          <View style={[styles.line, { height: STROKE_WIDTHS[size], backgroundColor: colors[color] }]} />
+          <View
+            style={[styles.line, { height: STROKE_WIDTHS[size], backgroundColor: colors[color] }]}
+          />
         ) : (
           <Icon icon={SUBJECT_ICONS[subject]} color={color} size={ICON_SIZES[size]} />
         )}
@@ -41,8 +49,20 @@ export function SizeButton({ size, subject, isSelected, onPress }: SizeButtonPro
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { flexGrow: 1, width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  tile: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm },
+  target: {
+    flexGrow: 1,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  tile: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+  },
   selectedTile: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.border },
   line: { width: 20, borderRadius: radii.pill },
 }));

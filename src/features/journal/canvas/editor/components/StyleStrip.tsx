@@ -8,7 +8,13 @@ import { IconButton } from '../../../../../components/ui/IconButton';
 import { Text } from '../../../../../components/ui/Text';
 import { Touchable } from '../../../../../components/ui/Touchable';
 import { createStyles } from '../../../../../theme/createStyles';
-import { canvasColors, MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../../../../theme/tokens';
+import {
+  canvasColors,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../../../../theme/tokens';
 import { getOnlyElement } from '../../model/selection';
 import { SIZE_NAMES } from '../../model/styles';
 import { pasteClipboard, useHasClipboardContent } from '../state/clipboard';
@@ -37,7 +43,9 @@ function getHint({ tool, selection }: EditorState, isSelectionLocked: boolean): 
   if (tool === 'eraser') {
     return 'Swipe over strokes and ruler lines to erase them.';
   }
-  return tool === 'select' && selection.length === 0 ? 'Tap items or drag a box to select them.' : null;
+  return tool === 'select' && selection.length === 0
+    ? 'Tap items or drag a box to select them.'
+    : null;
 }
 
 function StyleControls({ onOpenInks }: { onOpenInks(): void }): ReactNode {
@@ -49,14 +57,29 @@ function StyleControls({ onOpenInks }: { onOpenInks(): void }): ReactNode {
 
   return (
     <>
-      {includeActiveInk(subject === 'image' ? BORDER_INKS : backgroundInks, style.color).map(name => {
-        const color = canvasColors.inks[name];
-        const isSelected = color === style.color;
-        return <InkSwatch key={name} name={name} isSelected={isSelected} onPress={isSelected ? onOpenInks : () => applyColor(editor, color)} />;
-      })}
+      {includeActiveInk(subject === 'image' ? BORDER_INKS : backgroundInks, style.color).map(
+        name => {
+          const color = canvasColors.inks[name];
+          const isSelected = color === style.color;
+          return (
+            <InkSwatch
+              key={name}
+              name={name}
+              isSelected={isSelected}
+              onPress={isSelected ? onOpenInks : () => applyColor(editor, color)}
+            />
+          );
+        },
+      )}
       <View style={styles.divider} />
       {subject === 'linedPanel' ? (
-        <Button variant="link" size="small" label="Line settings" onPress={editor.openLinedStationery} style={styles.link} />
+        <Button
+          variant="link"
+          size="small"
+          label="Line settings"
+          onPress={editor.openLinedStationery}
+          style={styles.link}
+        />
       ) : (
         SIZE_NAMES.map(size => (
           <SizeButton
@@ -76,7 +99,13 @@ function DotGridToggle({ isOn, onPress }: { isOn: boolean; onPress(): void }): R
   const styles = useStyles();
   const color = isOn ? 'primary' : 'label';
   return (
-    <Touchable role="switch" aria-label="Dots" aria-checked={isOn} onPress={onPress} style={[styles.toggle, isOn && styles.toggleOn]}>
+    <Touchable
+      role="switch"
+      aria-label="Dots"
+      aria-checked={isOn}
+      onPress={onPress}
+      style={[styles.toggle, isOn && styles.toggleOn]}
+    >
       <Icon icon={Grip} color={color} size={17} />
       <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_TOOL_FONT_SCALE}>
         Dots
@@ -104,13 +133,25 @@ export function StyleStrip({ onOpenInks, onToggleDotGrid }: StyleStripProps): Re
       {hint === null ? (
         <StyleControls onOpenInks={onOpenInks} />
       ) : (
-        <Text variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.hint}>
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.hint}
+        >
           {hint}
         </Text>
       )}
       <View style={styles.divider} />
       {(!isMoments || (hint !== null && hasClipboardContent)) && (
-        <IconButton icon={ClipboardPaste} label="Paste" iconSize={20} isDisabled={!hasClipboardContent} onPress={() => pasteClipboard(editor)} />
+        <IconButton
+          icon={ClipboardPaste}
+          label="Paste"
+          iconSize={20}
+          isDisabled={!hasClipboardContent}
+          onPress={() => pasteClipboard(editor)}
+        />
       )}
       {isMoments && <DotGridToggle isOn={editor.canvas.dotGrid} onPress={onToggleDotGrid} />}
     </View>
@@ -131,6 +172,12 @@ const useStyles = createStyles(({ colors }) => ({
   hint: { flex: 1, paddingHorizontal: spacing.lg },
   link: { flexGrow: 3, flexShrink: 1, width: 3 * sizes.touchTarget },
   divider: { width: 1, height: 24, marginRight: 1, backgroundColor: colors.border },
-  toggle: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', borderRadius: radii.md },
+  toggle: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+  },
   toggleOn: { backgroundColor: colors.primaryTintStrong },
 }));

@@ -11,12 +11,17 @@ import { createTextFormSchema, getElementText, type TextualElement } from '../..
 import { useEditor } from '../state/editor';
 import { editText, saveText } from '../state/textCommands';
 
-const TEXTS: Record<TextualElement['kind'], { title: string; label: string; placeholder: string }> = {
-  text: { title: 'Write on the page', label: 'Text', placeholder: 'A title, a date, a thought' },
-  callout: { title: 'Write in the callout', label: 'Text', placeholder: 'What should we look at?' },
-  linedPanel: { title: 'Write on the lines', label: 'Story', placeholder: 'How did the day go?' },
-  image: { title: 'Write under the picture', label: 'Caption', placeholder: 'Where was this?' },
-};
+const TEXTS: Record<TextualElement['kind'], { title: string; label: string; placeholder: string }> =
+  {
+    text: { title: 'Write on the page', label: 'Text', placeholder: 'A title, a date, a thought' },
+    callout: {
+      title: 'Write in the callout',
+      label: 'Text',
+      placeholder: 'What should we look at?',
+    },
+    linedPanel: { title: 'Write on the lines', label: 'Story', placeholder: 'How did the day go?' },
+    image: { title: 'Write under the picture', label: 'Caption', placeholder: 'Where was this?' },
+  };
 
 /** Edits the text of `target` above the keyboard. */
 export function TextSheet({ target }: { target: TextualElement }): ReactNode {
@@ -40,7 +45,15 @@ export function TextSheet({ target }: { target: TextualElement }): ReactNode {
 
   return (
     <Sheet title={title} hasUnsavedChanges={formState.isDirty} onClose={closeSheet}>
-      <FormTextField control={control} name="text" label={label} placeholder={placeholder} multiline autoFocus inputStyle={styles.input} />
+      <FormTextField
+        control={control}
+        name="text"
+        label={label}
+        placeholder={placeholder}
+        multiline
+        autoFocus
+        inputStyle={styles.input}
+      />
       <Button
         label="Done"
         onPress={handleSubmit(({ text }) => {

@@ -21,7 +21,13 @@ interface ToolButtonProps {
   onPress(): void;
 }
 
-export function ToolButton({ icon, label, isSelected, hasOptions = false, onPress }: ToolButtonProps): ReactNode {
+export function ToolButton({
+  icon,
+  label,
+  isSelected,
+  hasOptions = false,
+  onPress,
+}: ToolButtonProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'label';
 
@@ -35,7 +41,12 @@ export function ToolButton({ icon, label, isSelected, hasOptions = false, onPres
       style={[styles.button, isSelected && styles.selected]}
     >
       <Icon icon={icon} color={color} size={22} />
-      <Text variant={isSelected ? 'captionStrong' : 'caption'} color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_TOOL_FONT_SCALE}>
+      <Text
+        variant={isSelected ? 'captionStrong' : 'caption'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TOOL_FONT_SCALE}
+      >
         {label}
       </Text>
       {hasOptions && (

@@ -35,7 +35,8 @@ export function useBackground(editor: Editor, momentsCanvases: readonly Canvas[]
   const declineRefresh = useDatabaseMutation({
     operation: 'declineBackgroundRefresh',
     tables: [canvases],
-    write: (transaction, source: Canvas) => updateCanvas(transaction, canvas.id, { backgroundRevision: source.revision }),
+    write: (transaction, source: Canvas) =>
+      updateCanvas(transaction, canvas.id, { backgroundRevision: source.revision }),
   });
 
   /** An ink that was chosen for the previous background may be invisible on the new one. */
@@ -48,8 +49,21 @@ export function useBackground(editor: Editor, momentsCanvases: readonly Canvas[]
     const outputPath = files.getDocumentPath(backgroundPath);
     setIsFlattening(true);
     try {
-      const { revision } = await captureCanvas({ canvasId: sourceId, format: 'jpg', widthPx: BACKGROUND_WIDTH_PX, outputPath });
-      updatePage({ backgroundType: 'canvas', backgroundCanvasId: sourceId, backgroundPath, backgroundRevision: revision }, resetToolStyles);
+      const { revision } = await captureCanvas({
+        canvasId: sourceId,
+        format: 'jpg',
+        widthPx: BACKGROUND_WIDTH_PX,
+        outputPath,
+      });
+      updatePage(
+        {
+          backgroundType: 'canvas',
+          backgroundCanvasId: sourceId,
+          backgroundPath,
+          backgroundRevision: revision,
+        },
+        resetToolStyles,
+      );
     } catch (error) {
       showErrorToast(error, {
         operation: 'flattenBackground',
@@ -63,7 +77,15 @@ export function useBackground(editor: Editor, momentsCanvases: readonly Canvas[]
 
   function selectBackground(choice: BackgroundChoice): void {
     if (typeof choice === 'string') {
-      updatePage({ backgroundType: choice, backgroundCanvasId: null, backgroundPath: null, backgroundRevision: null }, resetToolStyles);
+      updatePage(
+        {
+          backgroundType: choice,
+          backgroundCanvasId: null,
+          backgroundPath: null,
+          backgroundRevision: null,
+        },
+        resetToolStyles,
+      );
     } else {
       flattenSource(choice.id);
     }

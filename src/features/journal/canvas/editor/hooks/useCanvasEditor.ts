@@ -11,7 +11,11 @@ import { createEditorStore, type Editor } from '../state/editor';
 import { useSaveEdits } from './useSaveEdits';
 
 /** Opens `canvas`. Its elements are read once, before any edit can happen; the store then holds them. */
-export function useCanvasEditor(canvas: Canvas, lineSpacing: number, isReadOnly: boolean): { editor: Editor; unreadableCount: number } {
+export function useCanvasEditor(
+  canvas: Canvas,
+  lineSpacing: number,
+  isReadOnly: boolean,
+): { editor: Editor; unreadableCount: number } {
   const navigation = useNavigation();
   const database = useDatabase();
   const { createId } = useServices();
@@ -20,7 +24,10 @@ export function useCanvasEditor(canvas: Canvas, lineSpacing: number, isReadOnly:
   const saveEdits = useSaveEdits(canvas.id);
   const [{ store, unreadableCount }] = useState(() => {
     const page = readElements(database, canvas.id);
-    return { store: createEditorStore(canvas, page.elements), unreadableCount: page.unreadableCount };
+    return {
+      store: createEditorStore(canvas, page.elements),
+      unreadableCount: page.unreadableCount,
+    };
   });
 
   // A selection made before the subscription expired must not keep its elements editable.
@@ -39,10 +46,21 @@ export function useCanvasEditor(canvas: Canvas, lineSpacing: number, isReadOnly:
       hasLinedPanelAccess,
       createId,
       saveEdits,
-      promptPanelUpgrade: onUpgraded => promptUpgrade({ limit: 'linedPanels', tripId: canvas.tripId, onUpgraded }),
+      promptPanelUpgrade: onUpgraded =>
+        promptUpgrade({ limit: 'linedPanels', tripId: canvas.tripId, onUpgraded }),
       openLinedStationery: () => navigation.navigate('LinedStationery'),
     }),
-    [store, canvas, lineSpacing, isReadOnly, hasLinedPanelAccess, createId, saveEdits, promptUpgrade, navigation],
+    [
+      store,
+      canvas,
+      lineSpacing,
+      isReadOnly,
+      hasLinedPanelAccess,
+      createId,
+      saveEdits,
+      promptUpgrade,
+      navigation,
+    ],
   );
   return { editor, unreadableCount };
 }

@@ -35,7 +35,11 @@ export function useDragHandlers({ pendingPaths, erasedPath }: GestureState): Dra
     const touchedElements = findErasedElements(candidates, start, end, ERASER_RADIUS / scale);
     if (touchedElements.length > 0) {
       touchedElements.forEach(element => erasedElements.add(element));
-      erasedPath.set(getInkPaths([...erasedElements]).map(path => path.data).join(''));
+      erasedPath.set(
+        getInkPaths([...erasedElements])
+          .map(path => path.data)
+          .join(''),
+      );
     }
   });
 
@@ -63,7 +67,12 @@ export function useDragHandlers({ pendingPaths, erasedPath }: GestureState): Dra
   });
 
   return useMemo(
-    () => ({ onSelectionDragBegin: beginDrag, onErase: markErasedInk, onDragFinish: finishDrag, onDragCancel: resetDrag }),
+    () => ({
+      onSelectionDragBegin: beginDrag,
+      onErase: markErasedInk,
+      onDragFinish: finishDrag,
+      onDragCancel: resetDrag,
+    }),
     [beginDrag, markErasedInk, finishDrag, resetDrag],
   );
 }

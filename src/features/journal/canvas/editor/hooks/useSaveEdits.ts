@@ -26,7 +26,10 @@ export function useSaveEdits(canvasId: string): Editor['saveEdits'] {
     }
   }, [queryClient]);
   useFocusEffect(useCallback(() => refreshStaleQueries, [refreshStaleQueries]));
-  useEffect(() => lifecycle.addBackgroundListener(refreshStaleQueries), [lifecycle, refreshStaleQueries]);
+  useEffect(
+    () => lifecycle.addBackgroundListener(refreshStaleQueries),
+    [lifecycle, refreshStaleQueries],
+  );
 
   return useCallback(
     edits => {

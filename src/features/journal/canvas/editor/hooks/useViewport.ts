@@ -18,7 +18,10 @@ export function useViewport(size: Size): ViewportState {
   const liveViewport = useSharedValue(fitViewport);
   const [committed, setCommitted] = useState({ size, viewport: fitViewport });
   const viewport = committed.size === size ? committed.viewport : fitViewport;
-  const commitViewport = useCallback((nextViewport: Viewport) => setCommitted({ size, viewport: nextViewport }), [size]);
+  const commitViewport = useCallback(
+    (nextViewport: Viewport) => setCommitted({ size, viewport: nextViewport }),
+    [size],
+  );
 
   useEffect(() => liveViewport.set(fitViewport), [liveViewport, fitViewport]);
 

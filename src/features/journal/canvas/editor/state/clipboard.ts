@@ -27,7 +27,9 @@ export function pasteClipboard(editor: Editor): void {
   const { elements, tripId } = useClipboard.getState();
   const copies = offsetCopies(elements);
   // A trip's files are exported and deleted with it, so a page cannot refer to another trip's.
-  const allowedCopies = copies.filter(copy => copy.kind !== 'image' || tripId === editor.canvas.tripId);
+  const allowedCopies = copies.filter(
+    copy => copy.kind !== 'image' || tripId === editor.canvas.tripId,
+  );
   if (allowedCopies.length < copies.length) {
     showToast({ type: 'info', message: 'Photos from another trip can’t be pasted here.' });
   }

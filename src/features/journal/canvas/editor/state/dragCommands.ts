@@ -2,7 +2,13 @@ import { createStroke } from '../../model/createElements';
 import type { Drag } from '../../model/drag';
 import type { CanvasElement } from '../../model/elements';
 import { isTextual } from '../../model/elementText';
-import { clampToPage, getBounds, getFrameBounds, hasOverlap, PAGE_RECT } from '../../model/geometry';
+import {
+  clampToPage,
+  getBounds,
+  getFrameBounds,
+  hasOverlap,
+  PAGE_RECT,
+} from '../../model/geometry';
 import { findElementAt, findElementsInBox } from '../../model/hitTesting';
 import { getLiveStrokePoints } from '../../model/liveStroke';
 import { getEnclosingFrame, getOnlyElement } from '../../model/selection';
@@ -17,14 +23,19 @@ import { editText, editTextAt } from './textCommands';
 /** In points on screen. */
 const HIT_TOLERANCE = 10;
 
-function findTouchedElement(elements: readonly CanvasElement[], { start, scale }: Drag): CanvasElement | undefined {
+function findTouchedElement(
+  elements: readonly CanvasElement[],
+  { start, scale }: Drag,
+): CanvasElement | undefined {
   return findElementAt(elements, start, HIT_TOLERANCE / scale);
 }
 
 /** A tap adds an element to the selection or removes it. A second tap on text alone edits it. */
 function selectByTap(editor: Editor, tap: Drag): void {
   const element = findTouchedElement(listPageElements(editor), tap);
-  const selection = editor.store.getState().selection.filter(selected => !isLocked(editor, selected));
+  const selection = editor.store
+    .getState()
+    .selection.filter(selected => !isLocked(editor, selected));
 
   if (!element) {
     selectElements(editor, []);
@@ -33,7 +44,10 @@ function selectByTap(editor: Editor, tap: Drag): void {
   } else if (element === getOnlyElement(selection) && isTextual(element)) {
     editText(editor, element);
   } else if (selection.includes(element)) {
-    selectElements(editor, selection.filter(selected => selected !== element));
+    selectElements(
+      editor,
+      selection.filter(selected => selected !== element),
+    );
   } else {
     selectElements(editor, [...selection, element]);
   }
@@ -43,7 +57,11 @@ function selectByTap(editor: Editor, tap: Drag): void {
 export function beginSelectionDrag(editor: Editor, drag: Drag): void {
   if (drag.kind === 'select') {
     const element = findTouchedElement(listUnlockedElements(editor), drag);
-    editor.store.setState(element ? { selection: [element], selectionDrag: 'transform' } : { selection: [], selectionDrag: 'box' });
+    editor.store.setState(
+      element
+        ? { selection: [element], selectionDrag: 'transform' }
+        : { selection: [], selectionDrag: 'box' },
+    );
   } else {
     const isTransform = drag.kind === 'move' || drag.kind === 'scale' || drag.kind === 'rotate';
     editor.store.setState({ selectionDrag: isTransform ? 'transform' : 'reshape' });
@@ -56,7 +74,10 @@ function commitSelectionDrag(editor: Editor, drag: Drag): void {
     case null:
       return selectByTap(editor, drag);
     case 'box':
-      return selectElements(editor, findElementsInBox(listUnlockedElements(editor), getBounds([drag.start, drag.end])));
+      return selectElements(
+        editor,
+        findElementsInBox(listUnlockedElements(editor), getBounds([drag.start, drag.end])),
+      );
     case 'transform':
       return transformSelection(editor, getDragTransform(drag, getEnclosingFrame(selection)));
     case 'reshape':
@@ -68,7 +89,11 @@ function commitDrawing(editor: Editor, drag: Drag): void {
   const state = editor.store.getState();
   const style = getToolStyle(state, editor.canvas);
   const draft = drag.stroke
-    ? createStroke(getLiveStrokePoints(drag.stroke), { ...getLineStyle(style), brush: state.brush }, drag.scale)
+    ? createStroke(
+        getLiveStrokePoints(drag.stroke),
+        { ...getLineStyle(style), brush: state.brush },
+        drag.scale,
+      )
     : getDrawnShape(drag, style);
   if (!draft || !hasOverlap(getFrameBounds(draft), PAGE_RECT)) {
     return;

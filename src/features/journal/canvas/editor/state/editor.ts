@@ -38,7 +38,10 @@ export interface Editor {
   openLinedStationery(): void;
 }
 
-export function createEditorStore(canvas: Canvas, elements: readonly CanvasElement[]): StoreApi<EditorState> {
+export function createEditorStore(
+  canvas: Canvas,
+  elements: readonly CanvasElement[],
+): StoreApi<EditorState> {
   return createStore<EditorState>(() => ({
     history: createHistory(createDocument(elements)),
     unsavedEdits: [],

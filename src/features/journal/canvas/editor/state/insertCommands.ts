@@ -16,9 +16,14 @@ function moveToFreeSpace(editor: Editor, draft: ElementDraft): ElementDraft {
 
 export function insertImage(editor: Editor, media: MediaAsset): void {
   const width = IMAGE_LONG_SIDE * Math.min(media.width / media.height, 1);
-  const image = moveToFreeSpace(editor, createImage(media, ORIGIN, width, { caption: media.caption }));
+  const image = moveToFreeSpace(
+    editor,
+    createImage(media, ORIGIN, width, { caption: media.caption }),
+  );
   const isOnLeftHalf = image.x + width / 2 < PAGE_RECT.width / 2;
-  insertElements(editor, [{ ...image, rotation: isOnLeftHalf ? -IMAGE_TILT_DEGREES : IMAGE_TILT_DEGREES }]);
+  insertElements(editor, [
+    { ...image, rotation: isOnLeftHalf ? -IMAGE_TILT_DEGREES : IMAGE_TILT_DEGREES },
+  ]);
 }
 
 export function insertLinedPanel(editor: Editor): void {

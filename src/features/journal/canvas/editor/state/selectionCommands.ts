@@ -15,7 +15,10 @@ export function selectAll(editor: Editor): void {
 }
 
 /** Replaces each selected element with the result of `changeElement`, as one undo step. */
-export function updateSelection(editor: Editor, changeElement: (element: CanvasElement) => CanvasElement): void {
+export function updateSelection(
+  editor: Editor,
+  changeElement: (element: CanvasElement) => CanvasElement,
+): void {
   const { selection } = editor.store.getState();
   const added = selection.map(element => fitElement(changeElement(element), editor.lineSpacing));
   commitEdit(editor, { removed: selection, added });
@@ -29,7 +32,9 @@ export function transformSelection(editor: Editor, transform: Transform): void {
 export function toggleBorder(editor: Editor): void {
   updateSelection(editor, element =>
     element.kind === 'image'
-      ? updatePayload(element, { borderWidth: element.payload.borderWidth > 0 ? 0 : BORDER_WIDTHS.medium })
+      ? updatePayload(element, {
+          borderWidth: element.payload.borderWidth > 0 ? 0 : BORDER_WIDTHS.medium,
+        })
       : element,
   );
 }
@@ -47,5 +52,8 @@ export function reorderSelection(editor: Editor, direction: ReorderDirection): v
   const { selection } = editor.store.getState();
   const selectedIds = new Set(selection.map(element => element.id));
   commitEdit(editor, reorderElements(listPageElements(editor), selection, direction));
-  selectElements(editor, listPageElements(editor).filter(element => selectedIds.has(element.id)));
+  selectElements(
+    editor,
+    listPageElements(editor).filter(element => selectedIds.has(element.id)),
+  );
 }

@@ -2,7 +2,13 @@ import { useShallow } from 'zustand/shallow';
 import type { Canvas } from '../../../../../database/schema/canvases';
 import { canvasColors } from '../../../../../theme/tokens';
 import { isPenTool, type Tool } from '../../model/drag';
-import { getCommonStyle, setElementColor, setElementSize, type ElementStyle, type SizeName } from '../../model/styles';
+import {
+  getCommonStyle,
+  setElementColor,
+  setElementSize,
+  type ElementStyle,
+  type SizeName,
+} from '../../model/styles';
 import { useEditor, useEditorState, type Editor, type EditorState } from './editor';
 import { updateSelection } from './selectionCommands';
 
@@ -29,7 +35,12 @@ function getDefaultInk(tool: Tool, canvas: Canvas): string {
 
 export function getToolStyle(state: EditorState, canvas: Canvas): ElementStyle {
   const key = getStyleKey(state);
-  return { color: getDefaultInk(state.tool, canvas), size: 'small', ...DEFAULT_STYLES[key], ...state.toolStyles[key] };
+  return {
+    color: getDefaultInk(state.tool, canvas),
+    size: 'small',
+    ...DEFAULT_STYLES[key],
+    ...state.toolStyles[key],
+  };
 }
 
 export function useToolStyle(): ElementStyle {
