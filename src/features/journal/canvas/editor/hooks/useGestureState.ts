@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { Drag } from '../../model/drag';
 import type { Point } from '../../model/geometry';
 import type { Viewport } from '../../model/viewport';
