@@ -5,7 +5,7 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { GEAR_CATEGORIES, type GearCategory } from '../../../database/schema/gearItems';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/ThemeContext';
-import { radii, spacing } from '../../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../../theme/tokens';
 import { CATEGORY_APPEARANCES } from '../utils/gearCategories';
 
 interface CategoryPickerProps {
@@ -39,6 +39,9 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactN
               <Text
                 variant={isSelected ? 'captionStrong' : 'caption'}
                 color={isSelected ? 'primary' : 'label'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {label}
               </Text>
@@ -52,9 +55,8 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactN
 
 const useStyles = createStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
-  // Four tiles fill a row; with larger text a tile widens and the row wraps earlier.
   tile: {
-    minWidth: '23%',
+    flexBasis: '22%',
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xxs,

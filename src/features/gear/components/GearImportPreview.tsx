@@ -87,6 +87,8 @@ export function GearImportPreview({
   }));
   const omissions = listOmissions(csv);
   const isAnswered = csv.questions.every(question => answers[question.key] !== undefined);
+  const importLabel =
+    items.length > 0 ? `Import ${formatCount(items.length, 'item')}` : 'Nothing to import';
 
   function handleAnswersChange(nextAnswers: CsvFormat): void {
     setAnswers(nextAnswers);
@@ -98,12 +100,10 @@ export function GearImportPreview({
       return <OmissionRow {...entry} />;
     }
     const { label } = CATEGORY_APPEARANCES[entry.category];
+    const dateText = formatDate(entry.requiredDate, 'shortWithYear');
     return (
       <View accessible style={styles.row}>
-        <GearItemSummary
-          item={entry}
-          caption={`${label} · ${formatDate(entry.requiredDate, 'shortWithYear')}`}
-        />
+        <GearItemSummary item={entry} caption={isAnswered ? `${label} · ${dateText}` : label} />
       </View>
     );
   }
@@ -160,9 +160,7 @@ export function GearImportPreview({
       />
       <FileImportFooter>
         <Button
-          label={
-            isAnswered ? `Import ${formatCount(items.length, 'item')}` : 'Answer above to import'
-          }
+          label={isAnswered ? importLabel : 'Answer above to import'}
           isDisabled={!isAnswered || items.length === 0}
           onPress={() => onImport(items)}
         />

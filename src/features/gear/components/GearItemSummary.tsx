@@ -42,7 +42,10 @@ export function GearItemSummary({
           <Text variant="detail" color="muted">{`×${item.quantity}`}</Text>
         </View>
         <Text variant="caption" color={captionColor}>
-          {[caption, ...listFlagLabels(item)].join(' · ')}
+          {caption}
+          {listFlagLabels(item).map(label => (
+            <Text key={label} variant="caption" color="muted">{` · ${label}`}</Text>
+          ))}
         </Text>
       </View>
       {item.weightGrams !== null && (

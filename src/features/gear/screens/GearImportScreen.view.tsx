@@ -19,7 +19,7 @@ const PROMPT: FilePromptContent = {
     {
       icon: Feather,
       title: 'From LighterPack',
-      message: 'Open your list, then choose Share and Export to CSV.',
+      message: 'Choose Share, then Export to CSV.',
     },
     {
       icon: Table,

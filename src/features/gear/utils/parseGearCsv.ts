@@ -12,6 +12,7 @@ import { readGearTable, type GearTable } from './csv/readGearTable';
 
 const TOTAL_LABEL_PATTERN =
   /^((grand |sub-? ?)?totals?|sum|(total )?(base|pack|worn|consumables?|skin.out|total) ?weight)( ?\(.*\))?:?$/i;
+const DIVIDER_PATTERN = /^[-=_*#`~.]+$/;
 const TOTAL_WORD_PATTERN = /^(sub-?)?totals?\b|\b(sub-?)?totals?:?$/i;
 
 interface SkippedRow {
@@ -53,7 +54,7 @@ function getExclusionReason(record: GearRecord): string | null {
   if (isTotalRow(record)) {
     return 'A total, not an item';
   }
-  if (record.name === '') {
+  if (record.name === '' || (DIVIDER_PATTERN.test(record.name) && record.quantity === '')) {
     return 'No name';
   }
   return record.hasExtraCells ? 'More cells than the header has columns' : null;

@@ -4,6 +4,7 @@ import type { Waypoint } from '../../../database/schema/waypoints';
 import { UserFacingError } from '../../../utils/UserFacingError';
 
 const MAX_WAYPOINT_COUNT = 10_000;
+const MAX_ELEVATION_METERS = 9000;
 const CHUNK_LENGTH = 256 * 1024;
 /** The depth of `gpx/trk/trkseg/trkpt/ele`, the deepest element that is read. */
 const MAX_PATH_DEPTH = 5;
@@ -12,8 +13,6 @@ const COORDINATE_RULES = {
   lat: { label: 'latitude', limit: 90 },
   lon: { label: 'longitude', limit: 180 },
 };
-// CalTopo stores styling in `desc` as a query string, and the hiker's text in `cmt`.
-const CALTOPO_STATE_PATTERN = /(^|&)comments=/;
 
 export type GpxWaypoint = Pick<Waypoint, 'name' | 'lat' | 'lon' | 'elevationMeters' | 'note'>;
 export type GpxTrack = Pick<Track, 'name' | 'points'>;
@@ -35,6 +34,12 @@ interface GpxParser {
 function parseDecimal(text: string): number | null {
   const value = Number(text);
   return DECIMAL_PATTERN.test(text.trim()) && Number.isFinite(value) ? value : null;
+}
+
+/** Devices write values such as -32768 or 1e25 for an unknown elevation. */
+function parseElevation(text: string): number | null {
+  const meters = parseDecimal(text);
+  return meters !== null && Math.abs(meters) <= MAX_ELEVATION_METERS ? meters : null;
 }
 
 function readCoordinate(tag: SaxesTagPlain, attribute: 'lat' | 'lon', lineNumber: number): number {
@@ -59,8 +64,13 @@ function assertGpxRoot(rootName: string): void {
   }
 }
 
+/** CalTopo stores styling in `desc` as a query string, and the hiker's text in `cmt`. */
+function isCalTopoState(creator: string, text: string): boolean {
+  return /topo/i.test(creator) && /(^|&)comments=/.test(text);
+}
+
 function appendNote(note: string, text: string): string {
-  if (note.includes(text) || CALTOPO_STATE_PATTERN.test(text)) {
+  if (note.includes(text)) {
     return note;
   }
   return text.includes(note) ? text : `${note}\n${text}`;
@@ -113,7 +123,7 @@ function createGpxParser(): GpxParser {
       case '/gpx/trk/trkseg/trkpt/ele':
       case '/gpx/rte/rtept/ele':
       case '/gpx/wpt/ele':
-        point[2] = parseDecimal(elementText);
+        point[2] = parseElevation(elementText);
         break;
       case '/gpx/trk/name':
       case '/gpx/rte/name':
@@ -122,7 +132,9 @@ function createGpxParser(): GpxParser {
         break;
       case '/gpx/wpt/cmt':
       case '/gpx/wpt/desc':
-        note = appendNote(note, elementText.trim());
+        if (!isCalTopoState(gpx.creator, elementText.trim())) {
+          note = appendNote(note, elementText.trim());
+        }
         break;
       case '/gpx/wpt':
         addWaypoint();

@@ -8,7 +8,7 @@ const HEADER_PATTERNS = {
   note: /^(notes?|comments?|remarks?|details|brand|make|manufacturer|(brand|make)?model)$/,
   category: /^(gear|item)?(category|type|group|section|system)$/,
   quantity: /^(qty|qnty|quantity|count|amount|pcs|pieces)$/,
-  weight: /^(item|unit)?(weight|wt|wgt|mass)(each|ea|peritem|perunit)?$/,
+  weight: /^(item|unit|actual|measured|listed)?(weight|wt|wgt|mass)(each|ea|peritem|perunit)?$/,
   totalWeight: /^(total(weight|wt)|(weight|wt)total)$/,
   unit: /^((weight)?units?|uom)$/,
   worn: /^(is)?(worn|wearing)$/,

@@ -2,6 +2,7 @@ import type { GearColumn, GearField } from './gearColumns';
 import type { GearTable, TableRow } from './readGearTable';
 import { unescapeTextCell } from './textCells';
 
+const OUNCES_PER_POUND = 16;
 const PLACEHOLDER_PATTERN = /^([-–—?]+|#?n\/?a|tb[cd]|none|null|unknown)$/i;
 
 /** The text of one row by field, before any of it is interpreted. A missing value is empty. */
@@ -17,24 +18,29 @@ export interface GearRecord extends Record<
   isRepeatedHeader: boolean;
 }
 
+/** NFKC turns full-width digits and non-breaking spaces into plain ones. */
 function readValue({ cells }: TableRow, column: GearColumn | undefined): string {
   const cell = (column && cells[column.index]) ?? '';
-  return PLACEHOLDER_PATTERN.test(cell) ? '' : cell;
+  return PLACEHOLDER_PATTERN.test(cell) ? '' : cell.normalize('NFKC');
 }
 
-/** Returns the two columns when they split one weight (1 lb, 4 oz) and do not repeat it (1.25 lb, 20 oz). */
+/** Returns the columns that split one weight (1 lb, 4 oz), unless they repeat it (1.25 lb, 20 oz). */
 function findSplitWeightColumns({ columns, rows }: GearTable): GearColumn[] | null {
   const pounds = columns.find(column => column.field === 'weight' && column.unit === 'lb');
   const ounces = columns.find(column => column.field === 'weight' && column.unit === 'oz');
   if (!pounds || !ounces) {
     return null;
   }
-  const isRepeated = rows.some(row => {
-    const poundText = readValue(row, pounds);
-    const ounceCount = Number.parseFloat(readValue(row, ounces));
-    return ounceCount > 0 && (/\D/.test(poundText) || Number(poundText) * 16 === ounceCount);
-  });
-  return isRepeated ? null : [pounds, ounces];
+  const pairs = rows
+    .map(row => ({
+      poundText: readValue(row, pounds),
+      ounceCount: Number.parseFloat(readValue(row, ounces)),
+    }))
+    .filter(({ poundText, ounceCount }) => poundText !== '' && ounceCount > 0);
+  const repeatedPairs = pairs.filter(
+    ({ poundText, ounceCount }) => /\D/.test(poundText) || ounceCount >= OUNCES_PER_POUND,
+  );
+  return repeatedPairs.length > pairs.length / 2 ? null : [pounds, ounces];
 }
 
 export function listGearRecords(table: GearTable): GearRecord[] {

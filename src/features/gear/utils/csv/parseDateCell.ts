@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { IsoDate } from '../../../../utils/dates';
+import { addDays, type IsoDate } from '../../../../utils/dates';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -8,6 +8,9 @@ const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ')
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const TIME_SUFFIX = /[t\s]\d{1,2}:\d{2}.*$/;
 const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th)\b/;
+/** A spreadsheet's unformatted date counts days from this epoch; the pattern spans 2009 to 2064. */
+const SERIAL_EPOCH = '1899-12-30';
+const SERIAL_PATTERN = /^[45]\d{4}$/;
 const isoDateSchema = z.iso.date();
 
 function buildIsoDate(year: string, month: string, day: string): IsoDate | null {
@@ -22,6 +25,9 @@ function buildIsoDate(year: string, month: string, day: string): IsoDate | null 
 export function parseDateCell(cell: string, order: DateOrder): IsoDate | null {
   if (cell.length > MAX_CELL_LENGTH) {
     return null;
+  }
+  if (SERIAL_PATTERN.test(cell)) {
+    return addDays(SERIAL_EPOCH, Number(cell));
   }
   const [first, second, third, ...extraParts] = cell
     .toLowerCase()

@@ -56,7 +56,11 @@ export function RouteOptionsCard({ file, saved, draft }: RouteOptionsCardProps):
           description={`Includes its ${formatCount(saved.waypoints.length, 'saved waypoint')}`}
           isOn={options.isTripReordered}
           onChange={isOn =>
-            setOptions({ ...options, isOrderedAlongTrack: true, isTripReordered: isOn })
+            setOptions({
+              ...options,
+              isOrderedAlongTrack: isOn || options.isOrderedAlongTrack,
+              isTripReordered: isOn,
+            })
           }
         />
       )}

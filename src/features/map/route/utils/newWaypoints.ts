@@ -8,7 +8,7 @@ function getWaypointKey({ lat, lon, name }: GpxWaypoint): string {
   return `${lat.toFixed(5)},${lon.toFixed(5)}:${name}`;
 }
 
-/** Returns a function that gives 1 for the first occurrence of a waypoint, 2 for the second, and so on. */
+/** Returns a function that numbers the occurrences of each waypoint from 1. */
 export function createOccurrenceCounter(): (waypoint: GpxWaypoint) => number {
   const countsByKey = new Map<string, number>();
   return waypoint => {

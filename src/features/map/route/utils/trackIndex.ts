@@ -8,6 +8,8 @@ import { getMetersPerPlaneUnit, projectToPlane, type PlanePoint } from './projec
 const MAX_OFFSET_METERS = 500;
 /** The two directions of a recorded out-and-back lie up to this far apart. */
 const OFFSET_TOLERANCE_METERS = 50;
+/** Measuring a route is quadratic in a waypoint's matches, and a track of laps has hundreds. */
+const MAX_MATCH_COUNT = 12;
 
 /** A point of the track that lies close to a waypoint. */
 export interface TrackMatch {
@@ -101,7 +103,7 @@ export function buildTrackIndex(
       if (minOffset <= maxOffsetMeters) {
         return selectClosestPerRun(
           matches.filter(match => match.offsetMeters <= minOffset + OFFSET_TOLERANCE_METERS),
-        );
+        ).slice(0, MAX_MATCH_COUNT);
       }
     }
     return [];

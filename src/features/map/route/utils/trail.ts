@@ -34,7 +34,7 @@ function getPointDistanceMeters(from: TrackPoint, to: TrackPoint): number {
 }
 
 /** Returns the distance of each point from the first, along `points`. */
-function listPositionsMeters(points: readonly TrackPoint[]): number[] {
+export function listPositionsMeters(points: readonly TrackPoint[]): number[] {
   let positionMeters = 0;
   return points.map((point, index) => {
     positionMeters += getPointDistanceMeters(points[index - 1] ?? point, point);
