@@ -3,7 +3,7 @@ import { parseGpx, parseGpxInChunks } from '../parseGpx';
 const WAYPOINT = '<wpt lat="46.5" lon="-121.5"><ele>1500.5</ele><name>Mowich</name></wpt>';
 
 function wrapGpx(body: string) {
-  return `<?xml version="1.0"?>\n<gpx version="1.1" creator="Test">\n${body}\n</gpx>`;
+  return `<?xml version="1.0"?>\n<gpx version="1.1" creator="CALTOPO">\n${body}\n</gpx>`;
 }
 
 describe('waypoints', () => {
