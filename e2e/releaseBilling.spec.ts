@@ -1,5 +1,6 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { millisecondsInDay } from 'date-fns/constants';
+import type { FastifyInstance } from 'fastify';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { createTestResources, type TestResources } from '../dev/backend/testResources';
@@ -14,65 +15,60 @@ import { createBilling } from '../src/services/native/billing';
 
 const EMAIL = 'maya@example.com';
 
-interface Fixtures {
-  resources: TestResources;
-  /** The release billing service, signed in to the production server. */
-  billing: BillingService;
-}
+let resources: TestResources;
+let server: FastifyInstance;
+/** The release billing service, signed in to the production server. */
+let billing: BillingService;
 
-const test = base.extend<Fixtures>({
-  resources: async ({}, runTest) => {
-    const resources = await createTestResources(() => new Date(NOW));
-    await runTest(resources);
-    await resources.dispose();
-  },
-  billing: async ({ resources: { dependencies } }, runTest) => {
-    const { database, getNow } = dependencies;
-    const server = await buildApp(dependencies, { log: { level: 'warn' } });
-    const apiUrl = await server.listen({ host: '127.0.0.1', port: 0 });
-    const account = await findOrCreateAccount(database, EMAIL);
-    const credentialStore = createFakeCredentialStore();
-    await credentialStore.setToken(await startSession(database, account.id, getNow()));
-
-    await runTest(createBilling(createHttpClient(apiUrl), credentialStore));
-
-    await server.close();
-  },
+test.beforeEach(async () => {
+  resources = await createTestResources(() => new Date(NOW));
+  server = await buildApp(resources.dependencies, { log: { level: 'warn' } });
+  const apiUrl = await server.listen({ host: '127.0.0.1', port: 0 });
+  const { database, getNow } = resources.dependencies;
+  const account = await findOrCreateAccount(database, EMAIL);
+  const credentialStore = createFakeCredentialStore();
+  await credentialStore.setToken(await startSession(database, account.id, getNow()));
+  billing = createBilling(createHttpClient(apiUrl), credentialStore);
 });
 
-function runEntitlementCommand({ databaseUrl }: TestResources, level: string, endDate: string) {
+test.afterEach(async () => {
+  await server.close();
+  await resources.dispose();
+});
+
+function runEntitlementCommand(level: string, endDate: string) {
   return promisify(execFile)(
     'npm',
     ['run', 'entitlement:set', '-w', 'server', '--', EMAIL, level, endDate],
     {
-      env: { ...process.env, DATABASE_URL: databaseUrl },
+      env: { ...process.env, DATABASE_URL: resources.databaseUrl },
     },
   );
 }
 
-test('a new account is free and eligible for the trial', async ({ billing }) => {
+test('a new account is free and eligible for the trial', async () => {
   expect(await billing.currentEntitlement()).toEqual({ entitlement: 'free', expiresAt: null });
   expect(await billing.trialEligible()).toBe(true);
 });
 
-test('the server grants a trial of 7 days', async ({ billing }) => {
+test('the server grants a trial of 7 days', async () => {
   const grant = { entitlement: 'trial', expiresAt: NOW + 7 * millisecondsInDay };
 
   expect(await billing.purchase('trial')).toEqual({ status: 'completed', grant });
   expect(await billing.currentEntitlement()).toEqual(grant);
 });
 
-test('the server refuses a second trial', async ({ billing }) => {
+test('the server refuses a second trial', async () => {
   await billing.purchase('trial');
 
   expect(await billing.trialEligible()).toBe(false);
   await expect(billing.purchase('trial')).rejects.toMatchObject({ reason: 'trialUnavailable' });
 });
 
-test('a level granted by entitlement:set replaces the trial', async ({ billing, resources }) => {
+test('a level granted by entitlement:set replaces the trial', async () => {
   await billing.purchase('trial');
 
-  await runEntitlementCommand(resources, 'plus', '2028-03-01');
+  await runEntitlementCommand('plus', '2028-03-01');
 
   expect(await billing.restore()).toEqual({
     entitlement: 'plus',
@@ -80,11 +76,8 @@ test('a level granted by entitlement:set replaces the trial', async ({ billing, 
   });
 });
 
-test('a level granted until a past date is free and keeps its expiry', async ({
-  billing,
-  resources,
-}) => {
-  await runEntitlementCommand(resources, 'basic', '2027-08-10');
+test('a level granted until a past date is free and keeps its expiry', async () => {
+  await runEntitlementCommand('basic', '2027-08-10');
 
   expect(await billing.currentEntitlement()).toEqual({
     entitlement: 'free',

@@ -39,7 +39,7 @@ export function AccountSummary({
           tone="warning"
           icon={KeyRound}
           title="Your session has ended"
-          message="Your trips still work on this phone."
+          message="Your trips still work."
           action={{ label: 'Sign in', onPress: onSignIn }}
         />
       )}

@@ -149,7 +149,9 @@ export function SettingsScreenView({
           </RowGroup>
         )}
       </ScrollView>
-      {isDeletingAccount && <ProgressDialog title="Deleting your account" />}
+      {isDeletingAccount && (
+        <ProgressDialog title="Deleting your account" message="The trips on this phone stay." />
+      )}
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ import type { BillingAction, BillingAttempt } from '../hooks/useBillingAction';
 import type { BillingOffer } from '../hooks/useBillingOffer';
 import type { LimitUsage } from '../hooks/useFreeUsage';
 import type { SubscriptionStatus } from '../utils/subscriptionStatus';
-import { styles } from './SubscriptionScreen.styles';
+import { useStyles } from './SubscriptionScreen.styles';
 
 const LOAD_FAILURES = {
   offline: {
@@ -60,6 +60,7 @@ export function SubscriptionScreenView({
   onReloadOffer,
   onClose,
 }: SubscriptionScreenViewProps): ReactNode {
+  const styles = useStyles();
   const { Gradient } = useServices();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -68,6 +69,8 @@ export function SubscriptionScreenView({
   const [selectedLevel, setSelectedLevel] = useState<PaidLevel>(
     isBasicSufficient ? 'basic' : 'plus',
   );
+  // A pending purchase can be approved while this screen is open.
+  const isAttemptGranted = lastAttempt?.action === entitlement;
 
   return (
     <Screen edges={['bottom']}>
@@ -93,7 +96,7 @@ export function SubscriptionScreenView({
         style={[styles.closeButton, { top: insets.top }]}
       />
       <View style={styles.footer}>
-        {lastAttempt?.outcome && lastAttempt.action !== entitlement && (
+        {lastAttempt?.outcome && !isAttemptGranted && (
           <BillingNotice
             outcome={lastAttempt.outcome}
             onRetry={() => onRunAction(lastAttempt.action)}
