@@ -31,3 +31,13 @@ export function strokePath(
   context.lineJoin = 'round';
   context.stroke(path);
 }
+
+/** Returns the canvas as a base64 image. `toBlob` would wait until the page is idle. */
+export function encodeImage(
+  context: CanvasRenderingContext2D,
+  mimeType: string,
+  quality?: number,
+): string {
+  const dataUrl = context.canvas.toDataURL(mimeType, quality);
+  return dataUrl.slice(dataUrl.indexOf(',') + 1);
+}

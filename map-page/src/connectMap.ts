@@ -10,7 +10,7 @@ import { createPinLayer } from './pins/pinLayer';
 import { addPressListeners } from './pressGestures';
 import { setFeatures } from './setFeatures';
 import { captureSnapshot } from './snapshot';
-import { rangeRequests } from './tileProtocols';
+import { rangeRequests } from './tiles/archives';
 
 interface MapContent extends PinContent {
   trackPoints: readonly Coordinates[];

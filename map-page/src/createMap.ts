@@ -8,7 +8,8 @@ import type { TileArchive } from '../../src/api/tiles';
 import type { UnitSystem } from '../../src/utils/units';
 import { addLandmarkIcons } from './icons';
 import { ATTRIBUTION, buildStyle } from './style/buildStyle';
-import { registerArchive, registerContours } from './tileProtocols';
+import { openArchive, registerTiles } from './tiles/archives';
+import { createContourReader, openTerrain } from './tiles/terrain';
 
 const MAX_ZOOM = 17;
 const WORLD_VIEW = { center: { lon: -45, lat: 5 }, zoom: 0.8 };
@@ -16,27 +17,26 @@ const WORLD_VIEW = { center: { lon: -45, lat: 5 }, zoom: 0.8 };
 const PRESS_TOLERANCE_PIXELS = 8;
 
 const bundledUrls = {
-  relief: registerArchive({ origin: 'bundle', name: 'relief' }),
-  world: registerArchive({ origin: 'bundle', name: 'world' }),
+  relief: registerTiles(openArchive({ origin: 'bundle', name: 'relief' })),
+  world: registerTiles(openArchive({ origin: 'bundle', name: 'world' })),
 };
 const scaleControl = new ScaleControl({ maxWidth: 80 });
 
 function createStyle(archives: readonly TileArchive[], unitSystem: UnitSystem): StyleSpecification {
-  const detailArchives = archives.map(archive => ({
-    ...archive,
-    url: registerArchive({ origin: 'backend', name: archive.name }),
-  }));
-  return buildStyle({
-    bundledUrls,
-    unitSystem,
-    vectorArchives: detailArchives.filter(archive => archive.type === 'vector'),
-    terrainArchives: detailArchives
-      .filter(archive => archive.type === 'terrain')
-      .map(archive => ({
-        ...archive,
-        contourUrl: registerContours(archive, archive.url, unitSystem),
-      })),
-  });
+  const vectorArchives = archives
+    .filter(archive => archive.type === 'vector')
+    .map(archive => ({
+      ...archive,
+      url: registerTiles(openArchive({ origin: 'backend', name: archive.name })),
+    }));
+  const terrainArchives = archives
+    .filter(archive => archive.type === 'terrain')
+    .map(archive => {
+      const readTile = openTerrain(archive);
+      const readContours = createContourReader(readTile, archive.maxZoom, unitSystem);
+      return { ...archive, url: registerTiles(readTile), contourUrl: registerTiles(readContours) };
+    });
+  return buildStyle({ bundledUrls, vectorArchives, terrainArchives, unitSystem });
 }
 
 /** Returns a north-up map of the bundled archives, with its fonts and style loaded. */

@@ -1,7 +1,7 @@
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import type { MapSnapshot } from '../../src/features/map/bridge/messages';
 import type { VisibleRegion } from './camera';
-import { createCanvasContext } from './canvas';
+import { createCanvasContext, encodeImage } from './canvas';
 import { ATTRIBUTION } from './style/buildStyle';
 import { FONT_FAMILY, mapColors, overlayColors } from './style/palette';
 
@@ -37,9 +37,8 @@ export async function captureSnapshot(
   map.redraw();
 
   paintAttribution(context, region);
-  const dataUrl = context.canvas.toDataURL('image/jpeg', JPEG_QUALITY);
   return {
-    jpegBase64: dataUrl.slice(dataUrl.indexOf(',') + 1),
+    jpegBase64: encodeImage(context, 'image/jpeg', JPEG_QUALITY),
     width: context.canvas.width,
     height: context.canvas.height,
   };

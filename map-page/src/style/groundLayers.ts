@@ -181,6 +181,7 @@ export function buildLineLayers(source: string): LayerSpecification[] {
     {
       ...roads,
       id: `${source}-trail`,
+      minzoom: 11.5,
       filter: ['all', hasKind('path'), ['!', hasValue('kind_detail', 'sidewalk', 'crossing')]],
       layout: { 'line-join': 'round' },
       paint: {

@@ -1,6 +1,6 @@
 import type { ExpressionSpecification, SymbolLayerSpecification } from 'maplibre-gl';
 import { LENGTH_UNITS, METERS_PER_UNIT, type UnitSystem } from '../../../src/utils/units';
-import { hasGeometry, hasKind, interpolateByZoom } from './expressions';
+import { hasGeometry, hasKind, hasValue, interpolateByZoom } from './expressions';
 import { labelFonts, mapColors } from './palette';
 
 const NAME: ExpressionSpecification = ['coalesce', ['get', 'name:en'], ['get', 'name'], ''];
@@ -8,6 +8,11 @@ const IS_ZOOM_REACHED: ExpressionSpecification = [
   '>=',
   ['zoom'],
   ['coalesce', ['get', 'min_zoom'], 0],
+];
+const IS_SETTLEMENT: ExpressionSpecification = [
+  'all',
+  hasKind('locality'),
+  ['!', hasValue('kind_detail', 'locality', 'isolated_dwelling')],
 ];
 
 export function getLabelPaint(color: string): SymbolLayerSpecification['paint'] {
@@ -116,7 +121,7 @@ function buildPointLabels(source: string, unitSystem: UnitSystem): SymbolLayerSp
       type: 'symbol',
       source,
       'source-layer': 'places',
-      filter: ['all', hasKind('locality'), IS_ZOOM_REACHED],
+      filter: ['all', IS_SETTLEMENT, IS_ZOOM_REACHED],
       layout: {
         'symbol-sort-key': ['coalesce', ['get', 'min_zoom'], 0],
         'icon-image': 'town',

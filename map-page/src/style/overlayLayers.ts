@@ -32,7 +32,7 @@ export const OVERLAY_LAYERS: LayerSpecification[] = [
     type: 'line',
     source: 'legs',
     layout: ROUND_LINE,
-    paint: { 'line-color': overlayColors.surface, 'line-width': 6, 'line-opacity': 0.85 },
+    paint: { 'line-color': overlayColors.surface, 'line-width': 6, 'line-dasharray': [1, 1.1] },
   },
   {
     id: 'legs',

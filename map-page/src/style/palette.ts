@@ -22,7 +22,7 @@ export const mapColors = {
   forestRoad: '#7d6b45',
   trail: '#b8432b',
   contour: '#8b6f42',
-  hillShadow: '#33452f',
+  hillShadow: '#4a5c48',
   hillHighlight: '#fffdf0',
   halo: 'rgba(251, 249, 240, 0.88)',
   roadLabel: '#77664a',

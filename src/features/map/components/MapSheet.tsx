@@ -62,7 +62,6 @@ export function MapSheet({ state, header, floatingButtons, children }: MapSheetP
         animationConfigs={ANIMATION_CONFIG}
         enableContentPanningGesture={false}
         enableDynamicSizing={false}
-        enableOverDrag={false}
         backgroundComponent={SheetBackground}
         backgroundStyle={styles.background}
         handleComponent={HeaderHandle}

@@ -7,5 +7,6 @@ export const useStyles = createStyles(({ colors }) => ({
   topControls: { pointerEvents: 'box-none' },
   fill: { flex: 1 },
   panel: { ...StyleSheet.absoluteFill, backgroundColor: colors.card },
+  hint: { paddingTop: spacing.lg },
   sheetPadding: { paddingHorizontal: spacing.lg },
 }));

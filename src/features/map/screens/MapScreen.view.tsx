@@ -7,6 +7,7 @@ import type { Place } from '../../../api/places';
 import type { SheetAction } from '../../../components/modals/ActionSheet';
 import { IconButton } from '../../../components/ui/IconButton';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { Text } from '../../../components/ui/Text';
 import { sizes, spacing } from '../../../theme/tokens';
 import type { Coordinates } from '../../../utils/geodesy';
 import { ReadOnlyBanner } from '../../subscription/components/ReadOnlyBanner';
@@ -105,6 +106,13 @@ export function MapScreenView(props: MapScreenViewProps): ReactNode {
           route={route}
           readOnlyBanner={pin.waypoint.order > editableCount ? readOnlyBanner : null}
         />
+      );
+    }
+    if (pin?.type === 'droppedPin') {
+      return (
+        <Text variant="detail" color="muted" style={styles.hint}>
+          Add this spot to give it a name and a note. To move the pin, press and hold the map again.
+        </Text>
       );
     }
     if (hasSearch) {
