@@ -19,6 +19,6 @@ runCommand(async () => {
     importGazetteer(database, resolveUserPath(userPath), printProgress),
   );
   console.log(
-    `Imported ${importedCount} places. Skipped ${skippedCount} rows without usable coordinates.`,
+    `Places imported: ${importedCount}. Rows skipped for lack of usable coordinates: ${skippedCount}.`,
   );
 });

@@ -1,11 +1,11 @@
-import { parse } from 'csv-parse';
-import { Readable } from 'node:stream';
+import { parse, type Info } from 'csv-parse';
 import type { Place } from '../database/places';
 import { latitudeSchema, longitudeSchema } from '../places/numberSchemas';
 import { csvFormat } from './csvFormat';
 import type { GazetteerFormat, GazetteerRow } from './gazetteerFormat';
 import { geoNamesFormat } from './geoNamesFormat';
 import { gnisFormat } from './gnisFormat';
+import { pipeThrough } from './pipeThrough';
 import { readGazetteerText } from './readGazetteerText';
 
 const FORMATS = [geoNamesFormat, gnisFormat, csvFormat];
@@ -62,8 +62,8 @@ export async function* readGazetteer(filePath: string): AsyncGenerator<Place | n
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
   });
-  const text = Readable.from(readGazetteerText(filePath));
-  for await (const { record, info } of text.compose(parser)) {
+  const rows = pipeThrough<{ record: CsvRecord; info: Info }>(readGazetteerText(filePath), parser);
+  for await (const { record, info } of rows) {
     yield convertToPlace(parseRow(format, record, info.lines));
   }
 }

@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
 import { createGunzip } from 'node:zlib';
+import { pipeThrough } from './pipeThrough';
 import { readZippedGazetteer } from './readZippedGazetteer';
 
 function readBytes(filePath: string): AsyncIterable<Buffer> {
@@ -8,7 +9,7 @@ function readBytes(filePath: string): AsyncIterable<Buffer> {
     case '.zip':
       return readZippedGazetteer(filePath);
     case '.gz':
-      return createReadStream(filePath).compose(createGunzip());
+      return pipeThrough(createReadStream(filePath), createGunzip());
     default:
       return createReadStream(filePath);
   }
