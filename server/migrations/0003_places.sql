@@ -22,7 +22,9 @@ CREATE TABLE places (
 );
 CREATE INDEX places_search_name ON places (search_name);
 CREATE INDEX places_prefixes ON places USING gin (prefixes);
-CREATE INDEX places_location_prefixes ON places USING gist (location, prefixes);
+-- For nearest-neighbor scans. strip() does not change the value: it keeps the planner from using
+-- this index for plain word lookups, where it is up to 100 times slower than the GIN index.
+CREATE INDEX places_location_prefixes ON places USING gist (location, strip(prefixes));
 
 -- The vocabulary for typo correction.
 CREATE TABLE place_words (word text COLLATE "C" PRIMARY KEY);

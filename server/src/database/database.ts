@@ -52,6 +52,8 @@ export function createDatabase(databaseUrl: string, queryTimeoutMs?: number): Da
     query_timeout: queryTimeoutMs,
     statement_timeout: queryTimeoutMs,
     idle_in_transaction_session_timeout: queryTimeoutMs,
+    // Compiling a place search takes longer than running it.
+    options: '-c jit=off',
   });
   // An `error` event without a listener ends the process. The pool discards the broken client,
   // and a query on it rejects.

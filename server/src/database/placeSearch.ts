@@ -33,29 +33,31 @@ export function findPlacesByName(
   );
 }
 
-/** Returns the matches of `tsquery` nearest to `center`, or prominent ones without a center. */
+/** Returns the nearest places that match one of `tsqueries`, or prominent ones without a center. */
 export async function findPlacesByPrefixes(
   database: Queryable,
-  tsquery: string,
+  tsqueries: string[],
   { center, limit }: SearchOptions,
 ): Promise<PlaceMatch[]> {
-  const values = [tsquery, center?.lat, center?.lon, limit];
-  // MATERIALIZED hides the LIMIT from the planner, which would otherwise scan the whole table for
-  // common words that never occur together. Rows past the LIMIT are still not read.
+  // MATERIALIZED hides the LIMIT from the planner, which could otherwise scan the whole table in
+  // the hope of early matches. Rows past the LIMIT are still not read.
   const sortedMatches = await database.query<PlaceMatch & { isTruncated: boolean }>(
-    `WITH matches AS MATERIALIZED (SELECT * FROM places WHERE prefixes @@ $1::tsquery)
+    `WITH matches AS MATERIALIZED (
+       SELECT places.* FROM unnest($1::tsquery[]) AS phrase JOIN places ON prefixes @@ phrase
+     )
      SELECT ${MATCH_COLUMNS}, count(*) OVER () > ${MAX_SORTED_MATCH_COUNT} AS "isTruncated"
      FROM (SELECT * FROM matches LIMIT ${MAX_SORTED_MATCH_COUNT + 1}) AS candidates
      ORDER BY ${DISTANCE}, ${KIND_RANK}, ${PROMINENCE} LIMIT $4`,
-    values,
+    [tsqueries, center?.lat, center?.lon, limit],
   );
   if (!center || !sortedMatches[0]?.isTruncated) {
     return sortedMatches;
   }
+  // strip(prefixes) selects the GiST index.
   return database.query(
-    `SELECT ${MATCH_COLUMNS} FROM places WHERE prefixes @@ $1::tsquery
+    `SELECT ${MATCH_COLUMNS} FROM places WHERE strip(prefixes) @@ $1::tsquery
      ORDER BY ${DISTANCE} LIMIT $4`,
-    values,
+    [tsqueries.join(' | '), center.lat, center.lon, limit],
   );
 }
 

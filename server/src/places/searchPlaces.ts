@@ -7,23 +7,6 @@ import { findTypoCorrections } from './typoCorrections';
 
 const MAX_RESULT_COUNT = 20;
 
-async function findMatches(
-  database: Queryable,
-  phrases: string[][],
-  center: Coordinates | undefined,
-): Promise<Place[]> {
-  if (phrases.length === 0) {
-    return [];
-  }
-  const options = { center, limit: MAX_RESULT_COUNT };
-  const [exactMatches, prefixMatches] = await Promise.all([
-    findPlacesByName(database, phrases.map(buildSearchName), options),
-    findPlacesByPrefixes(database, buildTsquery(phrases), options),
-  ]);
-  const matches = removeDuplicates([...exactMatches, ...prefixMatches]);
-  return moveFeaturesBeforeTowns(matches).slice(0, MAX_RESULT_COUNT);
-}
-
 /**
  * Returns exact matches of `query`, then prefix matches by distance from `center`. Only when there
  * are none does it assume one typo.
@@ -33,18 +16,26 @@ export async function searchPlaces(
   query: string,
   center: Coordinates | undefined,
 ): Promise<Place[]> {
+  async function findMatches(searchNames: string[], phrases: string[][]): Promise<Place[]> {
+    const options = { center, limit: MAX_RESULT_COUNT };
+    const exactMatches = await findPlacesByName(database, searchNames, options);
+    const prefixMatches = await findPlacesByPrefixes(database, phrases.map(buildTsquery), options);
+    const matches = removeDuplicates([...exactMatches, ...prefixMatches]);
+    return moveFeaturesBeforeTowns(matches).slice(0, MAX_RESULT_COUNT);
+  }
+
   const words = splitWords(query);
   if (words.length === 0) {
     return [];
   }
-  const matches = await findMatches(database, [words], center);
-  if (matches.length > 0) {
-    return matches;
+  const literalMatches = await findMatches([buildSearchName(words)], [words]);
+  if (literalMatches.length > 0) {
+    return literalMatches;
   }
-  const { wholeWordPhrases, partialPhrases } = await findTypoCorrections(database, words);
-  const wholeWordMatches = await findMatches(database, wholeWordPhrases, center);
+  const corrections = await findTypoCorrections(database, words);
+  const wholeWordMatches = await findMatches(corrections.searchNames, corrections.wholeWordPhrases);
   if (wholeWordMatches.length > 0) {
     return wholeWordMatches;
   }
-  return findMatches(database, partialPhrases, center);
+  return findMatches([], corrections.partialPhrases);
 }

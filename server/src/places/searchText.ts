@@ -63,13 +63,11 @@ export function getPrefixes(words: string[]): string[] {
   return [...prefixes];
 }
 
-/**
- * Returns a `tsquery` that requires every word of at least one of `phrases`. The words must come
- * from `splitWords`, which leaves nothing to escape.
- */
-export function buildTsquery(phrases: string[][]): string {
+/** Returns a `tsquery` that requires all `words`. `splitWords` leaves nothing in them to escape. */
+export function buildTsquery(words: string[]): string {
   // An abbreviation can also start a word: "lake st" finds Lake Saint Clair and Lake Stuart.
-  const buildTerm = (word: string): string =>
-    ABBREVIATIONS.has(word) ? `('${word}' | '${expandAbbreviation(word)}')` : `'${word}'`;
-  return phrases.map(words => words.map(buildTerm).join(' & ')).join(' | ');
+  const terms = words.map(word =>
+    ABBREVIATIONS.has(word) ? `('${word}' | '${expandAbbreviation(word)}')` : `'${word}'`,
+  );
+  return terms.join(' & ');
 }

@@ -1,13 +1,16 @@
 import type { Queryable } from '../database/database';
 import { findKnownPrefixes } from '../database/placeSearch';
-import { expandAbbreviation } from './searchText';
+import { buildSearchName, expandAbbreviation } from './searchText';
 
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz ';
-// Almost any shorter string starts some word, so it says nothing about what was meant.
-const MIN_CORRECTED_WORD_LENGTH = 3;
+// Almost any shorter string starts some word, so as a prefix it says nothing about what was meant.
+const MIN_CORRECTED_PREFIX_LENGTH = 3;
+// Each word of each phrase costs an index lookup, so this bounds the work of one request.
+const MAX_LOOKUP_COUNT = 120;
 
-/** Phrases, each a list of words, that differ from a query by one typo. */
+/** Queries that differ from the typed one by one typo. A phrase is a list of words. */
 interface TypoCorrections {
+  searchNames: string[];
   wholeWordPhrases: string[][];
   /** Phrases in which a word is only the start of a known word. */
   partialPhrases: string[][];
@@ -37,20 +40,27 @@ export async function findTypoCorrections(
   database: Queryable,
   typedWords: string[],
 ): Promise<TypoCorrections> {
-  const candidatePhrases = getSingleEdits(typedWords.join(' '))
-    .map(text => text.split(' '))
-    .filter(words =>
-      words.every(word => word.length >= MIN_CORRECTED_WORD_LENGTH || typedWords.includes(word)),
-    )
-    .map(words => words.map(expandAbbreviation));
-
-  const rows = await findKnownPrefixes(database, [...new Set(candidatePhrases.flat())]);
-  const knownPrefixes = new Set(rows.map(row => row.prefix));
+  const phrases = getSingleEdits(typedWords.join(' ')).map(text =>
+    text.split(' ').map(expandAbbreviation),
+  );
+  const rows = await findKnownPrefixes(database, [...new Set(phrases.flat())]);
   const knownWords = new Set(rows.filter(row => row.isWholeWord).map(row => row.prefix));
+  const usablePrefixes = new Set(
+    rows
+      .map(row => row.prefix)
+      .filter(
+        prefix => prefix.length >= MIN_CORRECTED_PREFIX_LENGTH || typedWords.includes(prefix),
+      ),
+  );
 
-  const phrases = candidatePhrases.filter(words => words.every(word => knownPrefixes.has(word)));
+  const hasOnlyKnownWords = (words: string[]): boolean => words.every(word => knownWords.has(word));
+  const usablePhrases = phrases.filter(words => words.every(word => usablePrefixes.has(word)));
+  const maxPhraseCount = Math.floor(MAX_LOOKUP_COUNT / typedWords.length);
   return {
-    wholeWordPhrases: phrases.filter(words => words.every(word => knownWords.has(word))),
-    partialPhrases: phrases.filter(words => words.some(word => !knownWords.has(word))),
+    searchNames: phrases.filter(hasOnlyKnownWords).map(buildSearchName),
+    wholeWordPhrases: usablePhrases.filter(hasOnlyKnownWords).slice(0, maxPhraseCount),
+    partialPhrases: usablePhrases
+      .filter(words => !hasOnlyKnownWords(words))
+      .slice(0, maxPhraseCount),
   };
 }
