@@ -9,8 +9,6 @@ import { writeSystemFile } from './writeSystemFile';
 export interface FakeCamera extends Camera {
   /** The settings of each photo taken so far. */
   captures: { position: CameraPosition; flashMode: FlashMode }[];
-  /** Returns the file that the shutter produces. Tests replace it. */
-  createPhotoBytes(): Uint8Array;
 }
 
 export function createFakeCamera(device: FakeDevice, files: FakeFiles): FakeCamera {
@@ -18,7 +16,7 @@ export function createFakeCamera(device: FakeDevice, files: FakeFiles): FakeCame
     useImperativeHandle(ref, () => ({
       async capturePhoto(flashMode) {
         camera.captures.push({ position, flashMode });
-        return writeSystemFile(files, camera.createPhotoBytes());
+        return writeSystemFile(files, encodeJpeg(buildQuadrantPixels()));
       },
     }));
     return null;
@@ -26,7 +24,6 @@ export function createFakeCamera(device: FakeDevice, files: FakeFiles): FakeCame
 
   const camera: FakeCamera = {
     captures: [],
-    createPhotoBytes: () => encodeJpeg(buildQuadrantPixels()),
     hasPermission: () => getPermission(device, 'camera') === 'granted',
     requestPermission: async () => requestPermission(device, 'camera') === 'granted',
     listDevices: async () => [

@@ -18,7 +18,6 @@ interface CaptureRequest {
   widthPx: number;
   /** Absolute. Nothing is written there when the capture fails. */
   outputPath: string;
-  /** Cancels a capture that is waiting for its turn or for its page to render. */
   signal?: AbortSignal;
 }
 
@@ -29,6 +28,12 @@ interface CanvasCapture {
   captureCanvas: CaptureCanvas;
   /** Render this before an opaque `Screen`, which hides it. */
   captureView: ReactNode;
+}
+
+function assertNotAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new Error(CANCELLATION_MESSAGE);
+  }
 }
 
 /** Captures whole pages from the database to image files, one at a time. */
@@ -55,9 +60,7 @@ export function useCanvasCapture(): CanvasCapture {
 
   async function runCapture(request: CaptureRequest): Promise<Canvas> {
     const { canvasId, format, outputPath, signal } = request;
-    if (signal?.aborted) {
-      throw new Error(CANCELLATION_MESSAGE);
-    }
+    assertNotAborted(signal);
     const content = readCanvasContent(database, canvasId);
     if (!content) {
       throw new Error(`canvas ${canvasId} does not exist`);
@@ -67,6 +70,8 @@ export function useCanvasCapture(): CanvasCapture {
       .finally(() => setCaptureView(null));
 
     try {
+      // A screen that was covered during the capture may have been drawn only in part.
+      assertNotAborted(signal);
       if (await isBlankImage(await imageProcessor.decodeFile(temporaryPath))) {
         throw new Error(`the capture of canvas ${canvasId} at ${request.widthPx} px is blank`);
       }

@@ -94,11 +94,14 @@ export function MediaViewerScreenView(props: MediaViewerScreenViewProps): ReactN
         index={Math.max(0, assets.indexOf(asset))}
         onIndexChange={props.onIndexChange}
       />
-      {asset.caption !== '' && (
-        <Text variant="input" numberOfLines={4} style={styles.caption}>
-          {asset.caption}
-        </Text>
-      )}
+      <Text
+        variant="input"
+        color={asset.caption ? 'text' : 'muted'}
+        numberOfLines={5}
+        style={styles.caption}
+      >
+        {asset.caption || 'No caption'}
+      </Text>
       <View style={styles.details}>
         <Text variant="detail" color="muted">
           {formatTime(time)} · {filter ? `${filter.label} filter` : MEDIA_KIND_LABELS[asset.kind]}
