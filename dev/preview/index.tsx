@@ -14,6 +14,13 @@ import { createAppPage } from './pages/createAppPage';
 // The bottom sheet's text input calls this, and react-native-web lacks it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+// A browser follows a tap with a click, which would dismiss a sheet that a canvas gesture opened.
+document.addEventListener('touchend', event => {
+  if (event.cancelable && (event.target as Element).closest('[data-testid="canvas-touch-area"]')) {
+    event.preventDefault();
+  }
+});
+
 async function createPage(query: URLSearchParams): Promise<ReactNode> {
   if (query.has('story')) {
     const { createStoryPage } = await import('./pages/createStoryPage');

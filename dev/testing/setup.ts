@@ -1,5 +1,5 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -12,4 +12,5 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNode
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
-notifyManager.setNotifyFunction(notify => act(notify));
+// Query updates then arrive within the `act` that caused them.
+notifyManager.setScheduler(queueMicrotask);

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Alert } from '../../src/services/alerts';
 import type { DeviceState } from '../fakes/fakeDevice';
 import { buildTrip, NOW } from '../fixtures/records';
 import type { Seed } from '../fixtures/seed';
@@ -17,6 +18,8 @@ export interface PreviewDriver {
   reloadApp(): Promise<void>;
   setDevice(state: Partial<DeviceState>): Promise<void>;
   setTime(timestamp: number): Promise<void>;
+  /** Earliest first. */
+  listPendingAlerts(): Promise<Alert[]>;
   openTrip(tabName: string, tripName?: string): Promise<void>;
   tapButton(name: Name): Promise<void>;
   /** Opens the picker behind the button `name` and picks a `YYYY-MM-DD` date or an `HH:MM` time. */
@@ -43,6 +46,8 @@ export function createPreviewDriver(
   return {
     tapButton,
     setTime,
+    listPendingAlerts: () =>
+      page.evaluate(() => window.preview.services.alerts.store.getState().pending),
     async openApp(seed) {
       await page.goto(apiUrl ? `${previewUrl}/?api=${encodeURIComponent(apiUrl)}` : previewUrl);
       await page.locator('.phone').waitFor();

@@ -34,6 +34,11 @@
       .phone textarea {
         outline: none;
       }
+      /* Focusing a field must not scroll a sheet that is still sliding in. */
+      .phone [role='dialog'],
+      .phone [role='dialog'] > div {
+        overflow: clip !important;
+      }
       /* A multi-line input grows with its text on a phone. */
       .phone textarea {
         field-sizing: content;
