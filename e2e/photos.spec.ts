@@ -6,8 +6,8 @@ import { addExifTags } from '../dev/fixtures/exifTags';
 import { decodeJpeg, encodeJpeg } from '../dev/fixtures/jpegCodec';
 import { buildTrip } from '../dev/fixtures/records';
 import {
+  buildPixels,
   buildQuadrantPixels,
-  getColorName,
   getPixel,
   listQuadrantColors,
 } from '../dev/fixtures/testImages';
@@ -95,11 +95,20 @@ test('a sideways photo is upright in the preview, on the canvas and in the expor
   const framedPhoto = page.getByRole('img', { name: 'Photo', exact: true });
   await expect.poll(() => readScreenColors(framedPhoto)).toEqual(UPRIGHT_COLORS);
 
+  const photoBox = await framedPhoto.boundingBox();
+  const pageBox = await page.getByTestId('canvas-page').boundingBox();
   await app.tapButton('Page menu');
   const exported = decodePng(await readSharedFile(page, () => app.tapButton('Export as image')));
-  const centerColors = [880, 1280].flatMap(y => [560, 880].map(x => getColorName(exported, x, y)));
+  const scale = exported.width / pageBox.width;
+  const exportedPhoto = buildPixels({ width: 100, height: 100 }, (xPercent, yPercent) =>
+    getPixel(
+      exported,
+      (photoBox.x - pageBox.x + (photoBox.width * xPercent) / 100) * scale,
+      (photoBox.y - pageBox.y + (photoBox.height * yPercent) / 100) * scale,
+    ),
+  );
   expect([exported.width, exported.height]).toEqual([1440, 2160]);
-  expect(centerColors).toEqual(UPRIGHT_COLORS);
+  expect(listQuadrantColors(exportedPhoto)).toEqual(UPRIGHT_COLORS);
 });
 
 test('swiping in the viewer shows the next image', async ({ app, page }) => {

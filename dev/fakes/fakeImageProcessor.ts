@@ -18,11 +18,12 @@ export function createFakeImageProcessor(files: FakeFiles): ImageProcessor {
       width,
       height,
       resize: size =>
-        createBitmap(
-          buildPixels(size, (x, y) =>
+        createBitmap({
+          ...buildPixels(size, (x, y) =>
             getPixel(pixels, (x * width) / size.width, (y * height) / size.height),
           ),
-        ),
+          channelOrder: pixels.channelOrder,
+        }),
       rotate(degrees) {
         let rotatedPixels = pixels;
         for (let angle = 0; angle < degrees; angle += 90) {
