@@ -44,3 +44,16 @@ test('offers neither sign-out nor deletion without an account', async () => {
 
   expect(screen.queryByRole('button', { name: /Sign out|Delete account/ })).toBeNull();
 });
+
+test.each([
+  ['Cloud backup', /backup/i],
+  ['Import a trip file', /^Import/],
+  ['Lined stationery', /^Lined stationery/],
+  ['Export a canvas', /^Export/],
+])('the row "%s" opens its screen', async (rowLabel, expectedHeading) => {
+  await openSettings();
+
+  await pressButton(rowLabel);
+
+  expect(screen.getAllByRole('heading')[0]).toHaveTextContent(expectedHeading);
+});

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildTrip } from '../../../../../dev/fixtures/records';
+import { buildTrip, TODAY } from '../../../../../dev/fixtures/records';
 import {
   enterText,
+  openTrip,
+  pickDateTime,
+  pressControl,
   pressButton,
   renderApp,
   runAndFlush,
@@ -61,4 +64,23 @@ test('closing the subscription screen writes nothing and keeps the input', async
 
   expect(screen.getByLabelText('Trip name')).toHaveDisplayValue('Hoh River');
   expect(listTripNames()).toEqual(['Wonderland Trail']);
+});
+
+test('extending a finished trip to today counts against the active-trip limit', async () => {
+  const finishedTrip = buildTrip({
+    id: 'finished',
+    name: 'Lost Coast',
+    startDate: '2027-06-01',
+    endDate: '2027-06-03',
+  });
+  await renderApp({ trips: [buildTrip(), finishedTrip] });
+  await pressControl('tab', /^Past/);
+  await openTrip('Gear', 'Lost Coast');
+  await pressButton('Trip menu');
+  await pressButton('Edit trip');
+
+  await pickDateTime(/^End date/, TODAY);
+  await pressButton('Save trip');
+
+  expect(screen.getByText('Free includes 1 active trip.')).toBeOnTheScreen();
 });
