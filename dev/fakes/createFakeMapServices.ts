@@ -12,10 +12,12 @@ export interface FakeMapServices extends MapServices {
 }
 
 export function createFakeMapServices({ device }: FakeCoreServices): FakeMapServices {
+  const mapPage = createFakeMapPage();
   return {
     basemap: createFakeBasemap(),
     clipboard: createFakeClipboard(),
     geolocation: createFakeGeolocation(device),
-    ...createFakeMapPage(),
+    mapPage,
+    WebView: mapPage.WebView,
   };
 }

@@ -20,25 +20,23 @@ import { createEmitter } from '../../src/utils/createEmitter';
 /** The two markers that start and end a JPEG. */
 const SNAPSHOT = { jpegBase64: '/9j/2Q==', width: 780, height: 660 };
 
+/** The real page also draws only the pins that have room. */
+const MAX_PIN_COUNT = 20;
+
 export interface FakeMapPage {
+  /** Shows each pin as a button named "NAME pin". */
+  WebView: ComponentType<WebViewProps>;
   /** What the app has sent to the current page. */
   receivedMessages: AppMessage[];
   sendMessage(message: PageMessage): void;
   killProcess(): void;
 }
 
-/** Returns a WebView that plays the map page's part. Each pin is a button named "NAME pin". */
-export function createFakeMapPage(): {
-  mapPage: FakeMapPage;
-  WebView: ComponentType<WebViewProps>;
-} {
+/** Returns a stand-in for the WebView and for the map page inside it. */
+export function createFakeMapPage(): FakeMapPage {
   const pageMessages = createEmitter<PageMessage>();
   const processExits = createEmitter();
-  const mapPage: FakeMapPage = {
-    receivedMessages: [],
-    sendMessage: pageMessages.emit,
-    killProcess: processExits.emit,
-  };
+  const receivedMessages: AppMessage[] = [];
 
   function renderPin(type: 'waypoint' | 'place', { id, name }: WaypointPin | PlacePin): ReactNode {
     return (
@@ -46,7 +44,7 @@ export function createFakeMapPage(): {
         key={id}
         role="button"
         aria-label={`${name} pin`}
-        onPress={() => mapPage.sendMessage({ type: 'selected', selection: { type, id } })}
+        onPress={() => pageMessages.emit({ type: 'selected', selection: { type, id } })}
       />
     );
   }
@@ -61,13 +59,13 @@ export function createFakeMapPage(): {
     useImperativeHandle(ref, () => ({
       postMessage(json) {
         const message = parseAppMessage(json);
-        mapPage.receivedMessages.push(message);
+        receivedMessages.push(message);
         if (message.type === 'setWaypoints') {
           setWaypoints(message.waypoints);
         } else if (message.type === 'setPlaces') {
           setPlaces(message.places);
         } else if (message.type === 'captureSnapshot') {
-          mapPage.sendMessage({
+          pageMessages.emit({
             type: 'snapshotCaptured',
             requestId: message.requestId,
             snapshot: SNAPSHOT,
@@ -78,18 +76,23 @@ export function createFakeMapPage(): {
     useEffect(() => processExits.subscribe(onProcessGone), [onProcessGone]);
     useEffect(() => pageMessages.subscribe(message => deliverMessage(message)), []);
     useEffect(() => {
-      mapPage.receivedMessages.length = 0;
-      mapPage.sendMessage({ type: 'ready' });
-      mapPage.sendMessage({ type: 'rendered' });
+      receivedMessages.length = 0;
+      pageMessages.emit({ type: 'ready' });
+      pageMessages.emit({ type: 'rendered' });
     }, []);
 
     return (
       <View>
-        {waypoints.map(waypoint => renderPin('waypoint', waypoint))}
+        {waypoints.slice(0, MAX_PIN_COUNT).map(waypoint => renderPin('waypoint', waypoint))}
         {places.map(place => renderPin('place', place))}
       </View>
     );
   }
 
-  return { mapPage, WebView: FakeWebView };
+  return {
+    WebView: FakeWebView,
+    receivedMessages,
+    sendMessage: pageMessages.emit,
+    killProcess: processExits.emit,
+  };
 }

@@ -27,10 +27,7 @@ export function MapView({ page, ...content }: MapViewProps): ReactNode {
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      {/* The sheet lists every pin, so a screen reader loses nothing. */}
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <WebView key={page.mountKey} html={mapPage.html} {...page.webViewProps} />
-      </View>
+      <WebView key={page.mountKey} html={mapPage.html} {...page.webViewProps} />
       {colorScheme === 'dark' && <View style={styles.dimmer} />}
       {page.status === 'loading' && (
         <View style={coverStyle}>
