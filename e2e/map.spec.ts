@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { decode } from 'jpeg-js';
+import { cpSync } from 'node:fs';
 import { buildLoopTrack, buildTrailWaypoints } from '../dev/fixtures/mapRecords';
 import { buildTrip, buildWaypoint } from '../dev/fixtures/records';
 import type { Seed } from '../dev/fixtures/seed';
@@ -111,7 +112,7 @@ test('a long press drops a pin that becomes a waypoint', async ({ app, page }) =
 test('dragging a row by its handle reorders the waypoints', async ({ app, page }) => {
   await openMap(app, page, { waypoints: buildTrailWaypoints(4) });
 
-  await app.dragFinger(await buildDragPath(page.getByLabel('Reorder Longmire'), 125), 300);
+  await app.dragFinger(await buildDragPath(page.getByLabel('Reorder Longmire'), 150), 300);
 
   await expect(page.getByRole('button', { name: /^Waypoint 3, Longmire/ })).toBeVisible();
 });
@@ -134,4 +135,23 @@ test('a saved snapshot shows the track', async ({ app, page }) => {
   await page.getByText('Snapshot saved').waitFor();
 
   expect(countRoutePixels((await readSavedJpeg(page)).data)).toBeGreaterThan(300);
+});
+
+test.describe('with a tiles directory', () => {
+  // The bundled vector archive has the Protomaps schema, so it can stand in for an extract.
+  test.use({
+    tilesDirectory: async ({}, runTest, testInfo) => {
+      cpSync('src/assets/basemap/world.pmtiles', testInfo.outputPath('tiles/park.pmtiles'));
+      await runTest(testInfo.outputPath('tiles'));
+    },
+  });
+
+  test('the map reads detail tiles from the server in byte ranges', async ({ app, page }) => {
+    const tileResponse = page.waitForResponse(/\/tiles\/park\.pmtiles$/);
+
+    await openMap(app, page, { waypoints: buildTrailWaypoints(2) });
+
+    expect((await tileResponse).status()).toBe(206);
+    await expect(page.getByText('Map needs internet')).toBeHidden();
+  });
 });

@@ -3,7 +3,7 @@ import type { MapInsets } from '../../src/features/map/bridge/messages';
 import type { Coordinates } from '../../src/utils/geodesy';
 import { containsPoint, getBounds, type Bounds } from './geometry';
 
-// A fitted view goes no closer than the tiles are useful. The hiker can still zoom in further.
+// A single point is shown no closer than its tiles are useful. The hiker can zoom in further.
 const MAX_BUNDLED_FIT_ZOOM = 9;
 const MAX_DETAIL_FIT_ZOOM = 13.5;
 

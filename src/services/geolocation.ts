@@ -3,7 +3,7 @@ import type { Coordinates } from '../utils/geodesy';
 export type LocationResult =
   | { status: 'found'; coordinates: Coordinates }
   | { status: 'denied' }
-  /** There was no fix in time, or location is switched off. */
+  /** There was no fix in time, location is off, or Android allows only an approximate one. */
   | { status: 'unavailable' };
 
 export interface Geolocation {

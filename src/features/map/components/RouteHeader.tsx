@@ -9,6 +9,9 @@ import { MAX_COMPACT_FONT_SCALE, spacing } from '../../../theme/tokens';
 import type { MeasuredRoute } from '../route/utils/measureRoute';
 import { findNextWaypoint, formatLegHeading, getLeg } from '../utils/legs';
 
+/** The longest name that fits beside the button in large type. */
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 interface RouteHeaderProps {
   waypoints: readonly Waypoint[];
   route: MeasuredRoute | null;
@@ -57,8 +60,8 @@ export function RouteHeader({ waypoints, route, onNavigate }: RouteHeaderProps):
         </Text>
         <Text
           role="heading"
-          variant="title"
-          numberOfLines={1}
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {title}

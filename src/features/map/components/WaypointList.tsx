@@ -122,6 +122,8 @@ export function WaypointList({
 
   return (
     <ReorderableList
+      // The list stores row positions by index, and showing the earlier rows shifts every index.
+      key={maxHiddenCount}
       data={rows}
       keyExtractor={waypoint => waypoint.id}
       renderItem={renderRow}

@@ -8,7 +8,7 @@ import { TopBar } from '../../../components/common/TopBar';
 import { Button } from '../../../components/ui/Button';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { Text } from '../../../components/ui/Text';
-import { snapshotFormSchema } from '../utils/snapshotForm';
+import { captionFormSchema } from '../../media/utils/captionForm';
 import { useStyles } from './SnapshotPreviewScreen.styles';
 
 interface SnapshotPreviewScreenViewProps {
@@ -33,7 +33,7 @@ export function SnapshotPreviewScreenView({
     control,
     handleSubmit,
     formState: { isDirty },
-  } = useForm({ defaultValues: { caption: '' }, resolver: zodResolver(snapshotFormSchema) });
+  } = useForm({ defaultValues: { caption: '' }, resolver: zodResolver(captionFormSchema) });
 
   useEffect(() => {
     onDirtyChange(isDirty);

@@ -13,7 +13,7 @@ export const LOCATION_DENIED_DIALOG: ConfirmationOptions = {
 export const NO_LOCATION_FIX_DIALOG: ConfirmationOptions = {
   type: 'warning',
   title: 'Couldn’t find your location',
-  message: 'Check that location is switched on, and move to where you can see more sky.',
+  message: 'Check that precise location is switched on, and move to where you can see more sky.',
   confirmLabel: 'Retry',
 };
 
