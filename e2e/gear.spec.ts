@@ -2,10 +2,13 @@ import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { LIGHTERPACK_CSV } from '../dev/fixtures/gearCsv';
 import { buildGearItem, buildTrip } from '../dev/fixtures/records';
+import type { Seed } from '../dev/fixtures/seed';
 import { test } from './support/test';
 
+const SEED: Seed = { trips: [buildTrip()], preferences: { unitSystem: 'metric' } };
+
 test('a list imported and ticked offline is unchanged after a restart', async ({ app, page }) => {
-  await app.openApp({ trips: [buildTrip()], device: { connectionType: 'offline' } });
+  await app.openApp({ ...SEED, device: { connectionType: 'offline' } });
   await app.openTrip('Gear');
   await app.tapButton('Import CSV');
   await app.pickFile('Choose file', 'lighterpack.csv', LIGHTERPACK_CSV);
@@ -21,7 +24,7 @@ test('a list imported and ticked offline is unchanged after a restart', async ({
 });
 
 test('an item typed into the sheet is in the exported file', async ({ app, page }) => {
-  await app.openApp({ trips: [buildTrip()] });
+  await app.openApp(SEED);
   await app.openTrip('Gear');
   await app.tapButton('Add gear');
   await page.getByLabel('Name', { exact: true }).pressSequentially('Tent stakes');
@@ -43,7 +46,7 @@ test('an item typed into the sheet is in the exported file', async ({ app, page 
 
 test('the search field keeps its focus while the list narrows', async ({ app, page }) => {
   const gearItems = ['Stove', 'Stakes', 'Tent'].map(name => buildGearItem({ name }));
-  await app.openApp({ trips: [buildTrip()], gearItems });
+  await app.openApp({ ...SEED, gearItems });
   await app.openTrip('Gear');
 
   await page.getByLabel('Search gear').tap();

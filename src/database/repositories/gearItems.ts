@@ -1,7 +1,7 @@
 import { count, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { insertRows } from '../rows';
-import { gearItems, type GearItem } from '../schema/gearItems';
+import { gearItems, type GearCategory, type GearItem } from '../schema/gearItems';
 import { mediaAssets } from '../schema/mediaAssets';
 import { trips } from '../schema/trips';
 import type { TripWithCover } from './trips';
@@ -11,6 +11,54 @@ export type GearSourceTrip = Pick<
   'id' | 'name' | 'startDate' | 'endDate' | 'coverName' | 'coverPath'
 > & { itemCount: number };
 
+/** The raw values of a row, in the order of the table's columns. */
+type GearValues = [
+  id: string,
+  tripId: string,
+  name: string,
+  quantity: number,
+  category: GearCategory,
+  requiredDate: string,
+  packed: number,
+  note: string,
+  weightGrams: number | null,
+  worn: number,
+  consumable: number,
+  updatedAt: number,
+];
+
+/** Every tick reads the list again, and Drizzle's general row mapper takes most of that time. */
+function toGearItem(values: unknown[]): GearItem {
+  const [
+    id,
+    tripId,
+    name,
+    quantity,
+    category,
+    requiredDate,
+    packed,
+    note,
+    weightGrams,
+    worn,
+    consumable,
+    updatedAt,
+  ] = values as GearValues;
+  return {
+    id,
+    tripId,
+    name,
+    quantity,
+    category,
+    requiredDate,
+    packed: packed === 1,
+    note,
+    weightGrams,
+    worn: worn === 1,
+    consumable: consumable === 1,
+    updatedAt,
+  };
+}
+
 /** Returns the trip's gear by required date, then category, then name. */
 export function listGearItems(database: Database, tripId: string): GearItem[] {
   return database
@@ -18,7 +66,8 @@ export function listGearItems(database: Database, tripId: string): GearItem[] {
     .from(gearItems)
     .where(eq(gearItems.tripId, tripId))
     .orderBy(gearItems.requiredDate, gearItems.category, sql`${gearItems.name} COLLATE NOCASE`)
-    .all();
+    .values()
+    .map(toGearItem);
 }
 
 /** Returns the trips other than `targetTripId` that have gear, latest start first. */

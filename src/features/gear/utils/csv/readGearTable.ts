@@ -8,6 +8,7 @@ export const CSV_ENCODING_MESSAGE =
 const MAX_ROW_COUNT = 5000;
 const MAX_COLUMN_COUNT = 200;
 const HEADER_SEARCH_ROW_COUNT = 50;
+const HEADER_SEARCH_LENGTH = 32 * 1024;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** UTF-16 read as UTF-8 has NUL characters; a lossy conversion leaves U+FFFD. */
 const MISDECODED_PATTERN = /[\u0000\ufffd]/;
@@ -25,21 +26,21 @@ export interface GearTable {
   rows: TableRow[];
 }
 
-interface Header {
+interface Header extends TableRow {
   delimiter: string;
-  rowIndex: number;
   columns: GearColumn[];
 }
 
 /** Finds the row and delimiter with the most known columns. A title row misleads Papa's own guess. */
 function findHeader(text: string): Header {
-  let header: Header = { delimiter: ',', rowIndex: 0, columns: [] };
+  let header: Header = { delimiter: ',', rowNumber: 0, cells: [], columns: [] };
   for (const delimiter of DELIMITERS) {
     const { data } = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
-    for (const [rowIndex, cells] of data.entries()) {
+    for (const [rowIndex, row] of data.entries()) {
+      const cells = row.map(cell => cell.trim());
       const columns = mapGearColumns(cells.slice(0, MAX_COLUMN_COUNT));
       if (columns.length > header.columns.length) {
-        header = { delimiter, rowIndex, columns };
+        header = { delimiter, rowNumber: rowIndex + 1, cells, columns };
       }
     }
   }
@@ -49,6 +50,31 @@ function findHeader(text: string): Header {
     );
   }
   return header;
+}
+
+function readRows(text: string, header: Header): TableRow[] {
+  const rows: TableRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: header.delimiter,
+    newline: '\n',
+    step({ data, errors }) {
+      rowNumber += 1;
+      if (errors.length > 0) {
+        throw new UserFacingError(
+          `Row ${rowNumber} has a stray quotation mark. Remove it, or save the file from your spreadsheet again.`,
+        );
+      }
+      const cells = data.map(cell => cell.trim());
+      if (rowNumber > header.rowNumber && cells.some(cell => cell !== '')) {
+        rows.push({ rowNumber, cells });
+      }
+      if (rows.length > MAX_ROW_COUNT) {
+        throw new UserFacingError('This file has too many rows. The limit is 5,000.');
+      }
+    },
+  });
+  return rows;
 }
 
 /** Splits `text` into cells. Throws a `UserFacingError` when it is not a table of gear. */
@@ -61,26 +87,10 @@ export function readGearTable(text: string): GearTable {
   }
   // Papa expects one kind of line ending in a file.
   const normalizedText = text.replace(/\r\n?/g, '\n');
-  const { delimiter, rowIndex, columns } = findHeader(normalizedText);
-  const { data, errors } = Papa.parse<string[]>(normalizedText, {
-    delimiter,
-    transform: cell => cell.trim(),
-  });
-  if (errors[0]) {
-    throw new UserFacingError(
-      `Row ${(errors[0].row ?? 0) + 1} has a stray quotation mark. Remove it, or save the file from your spreadsheet again.`,
-    );
-  }
-
-  const rows = data
-    .map((cells, index) => ({ rowNumber: index + 1, cells }))
-    .slice(rowIndex + 1)
-    .filter(row => row.cells.some(cell => cell !== ''));
-  if (rows.length > MAX_ROW_COUNT) {
-    throw new UserFacingError('This file has too many rows. The limit is 5,000.');
-  }
+  const header = findHeader(normalizedText.slice(0, HEADER_SEARCH_LENGTH));
+  const rows = readRows(normalizedText, header);
   if (rows.length === 0) {
     throw new UserFacingError('This file has a header but no gear below it.');
   }
-  return { headerCells: data[rowIndex] ?? [], columns, rows };
+  return { headerCells: header.cells, columns: header.columns, rows };
 }

@@ -6,6 +6,7 @@ import { Touchable } from '../../../../components/ui/Touchable';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { createStyles } from '../../../../theme/createStyles';
 import { radii, spacing } from '../../../../theme/tokens';
+import { formatCoordinates } from '../../utils/coordinates';
 import type { ImportedWaypoint } from '../utils/newWaypoints';
 
 interface ImportWaypointRowProps {
@@ -24,11 +25,11 @@ export const ImportWaypointRow = memo(function ImportWaypointRow({
 }: ImportWaypointRowProps): ReactNode {
   const styles = useStyles();
   const { formatDistance, formatElevation } = useFormatters();
-  const { name, lat, lon, elevationMeters, sourceId } = waypoint;
+  const { name, elevationMeters, sourceId } = waypoint;
 
   function formatLocation(): string {
     if (positionMeters === undefined) {
-      return `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
+      return formatCoordinates(waypoint);
     }
     return positionMeters === null
       ? 'Off the track'

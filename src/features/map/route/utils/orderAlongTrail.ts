@@ -24,7 +24,7 @@ export function orderAlongTrail<Point extends GpxWaypoint>(
       .sort((left, right) => getMatchCost(left) - getMatchCost(right))
       .slice(0, countOccurrence(waypoint))
       .at(-1);
-    return match?.positionMeters ?? trail.index.findNearestPositionMeters(waypoint);
+    return (match ?? trail.index.findNearestMatch(waypoint)).positionMeters;
   }
 
   return waypoints

@@ -8,8 +8,14 @@ import { getMetersPerPlaneUnit, projectToPlane, type PlanePoint } from './projec
 const MAX_OFFSET_METERS = 500;
 /** The two directions of a recorded out-and-back lie up to this far apart. */
 const OFFSET_TOLERANCE_METERS = 50;
+/** Matches closer than this along the track belong to the same time that it goes by a waypoint. */
+const MIN_MATCH_GAP_METERS = 250;
 /** Measuring a route is quadratic in a waypoint's matches, and a track of laps has hundreds. */
 const MAX_MATCH_COUNT = 12;
+/** Short segments are indexed in chunks of this length, which keeps a dense recording's tree small. */
+const MAX_CHUNK_LENGTH_METERS = 100;
+/** A recorder that is left running in camp repeats one point thousands of times. */
+const MAX_CHUNK_VERTEX_COUNT = 100;
 
 /** A point of the track that lies close to a waypoint. */
 export interface TrackMatch {
@@ -22,35 +28,94 @@ export interface TrackMatch {
 export interface TrackIndex {
   /** Returns one match for each time that the track goes by `coordinates`, in track order. */
   findMatches(coordinates: Coordinates): TrackMatch[];
-  /** Returns the position of the segment that is nearest to `coordinates`, however far it is. */
-  findNearestPositionMeters(coordinates: Coordinates): number;
+  /** Matches the chunk whose bounding box is nearest to `coordinates`, however far it is. */
+  findNearestMatch(coordinates: Coordinates): TrackMatch;
 }
 
 interface Vertex extends PlanePoint {
   positionMeters: number;
 }
 
-interface SegmentMatch extends TrackMatch {
-  segmentIndex: number;
+/** Consecutive chunks share a vertex. A long segment is a chunk by itself. */
+function splitIntoChunks(vertices: readonly Vertex[]): Vertex[][] {
+  let chunk: Vertex[] = [];
+  const chunks = [chunk];
+  for (const vertex of vertices) {
+    const lengthMeters = vertex.positionMeters - (chunk[0] ?? vertex).positionMeters;
+    const isFull =
+      lengthMeters > MAX_CHUNK_LENGTH_METERS || chunk.length === MAX_CHUNK_VERTEX_COUNT;
+    if (isFull && chunk.length >= 2) {
+      chunk = chunk.slice(-1);
+      chunks.push(chunk);
+    }
+    chunk.push(vertex);
+  }
+  return chunks;
 }
 
-/** Returns the closest match of each run of consecutive segments. */
-function selectClosestPerRun(matches: readonly SegmentMatch[]): TrackMatch[] {
+function buildTree(chunks: readonly Vertex[][]): Flatbush {
+  const tree = new Flatbush(chunks.length);
+  for (const chunk of chunks) {
+    const xValues = chunk.map(vertex => vertex.x);
+    const yValues = chunk.map(vertex => vertex.y);
+    tree.add(
+      Math.min(...xValues),
+      Math.min(...yValues),
+      Math.max(...xValues),
+      Math.max(...yValues),
+    );
+  }
+  tree.finish();
+  return tree;
+}
+
+/** Returns the point of `chunk` that is closest to `point`. */
+function matchChunk(
+  chunk: readonly Vertex[],
+  point: PlanePoint,
+  metersPerUnit: number,
+): TrackMatch {
+  let minSquaredOffset = Infinity;
+  let positionMeters = 0;
+  for (let index = 1; index < chunk.length; index += 1) {
+    const start = chunk[index - 1] as Vertex;
+    const end = chunk[index] as Vertex;
+    const dx = end.x - start.x;
+    const dy = end.y - start.y;
+    // The ratio is NaN for a segment without length.
+    const ratio = ((point.x - start.x) * dx + (point.y - start.y) * dy) / (dx * dx + dy * dy);
+    const fraction = ratio > 0 ? Math.min(1, ratio) : 0;
+    const offsetX = start.x + fraction * dx - point.x;
+    const offsetY = start.y + fraction * dy - point.y;
+    const squaredOffset = offsetX * offsetX + offsetY * offsetY;
+    if (squaredOffset < minSquaredOffset) {
+      minSquaredOffset = squaredOffset;
+      positionMeters = interpolateLinear(start.positionMeters, end.positionMeters, fraction);
+    }
+  }
+  return { positionMeters, offsetMeters: Math.sqrt(minSquaredOffset) * metersPerUnit };
+}
+
+/** Groups `matches` that follow each other on the track, and returns the closest of each group. */
+function mergeAdjacentMatches(matches: readonly TrackMatch[]): TrackMatch[] {
+  const sortedMatches = [...matches].sort(
+    (left, right) => left.positionMeters - right.positionMeters,
+  );
   const closestMatches: TrackMatch[] = [];
-  let previousIndex = -1;
-  for (const match of [...matches].sort((left, right) => left.segmentIndex - right.segmentIndex)) {
+  let previousMeters = 0;
+  for (const match of sortedMatches) {
     const closest = closestMatches.at(-1);
-    if (!closest || match.segmentIndex > previousIndex + 1) {
+    if (!closest || match.positionMeters - previousMeters > MIN_MATCH_GAP_METERS) {
       closestMatches.push(match);
     } else if (match.offsetMeters < closest.offsetMeters) {
       closestMatches[closestMatches.length - 1] = match;
     }
-    previousIndex = match.segmentIndex;
+    previousMeters = match.positionMeters;
   }
   return closestMatches;
 }
 
-/** Builds a spatial index of the segments between `points`, of which there are at least two. */
+/** Builds a spatial index of the line through `points`, of which there are at least two. */
 export function buildTrackIndex(
   points: readonly TrackPoint[],
   positionsMeters: readonly number[],
@@ -60,60 +125,31 @@ export function buildTrackIndex(
     const { x, y } = projectToPlane(lat, lon, centerLon);
     return { x, y, positionMeters: positionsMeters[index] ?? 0 };
   });
-  const tree = new Flatbush(vertices.length - 1);
-  vertices.forEach(({ x, y }, index) => {
-    const end = vertices[index + 1];
-    if (end) {
-      tree.add(Math.min(x, end.x), Math.min(y, end.y), Math.max(x, end.x), Math.max(y, end.y));
-    }
-  });
-  tree.finish();
+  const chunks = splitIntoChunks(vertices);
+  const tree = buildTree(chunks);
+
+  function findNearestMatch({ lat, lon }: Coordinates): TrackMatch {
+    const point = projectToPlane(lat, lon, centerLon);
+    const [chunkIndex = 0] = tree.neighbors(point.x, point.y, 1);
+    return matchChunk(chunks[chunkIndex] ?? [], point, getMetersPerPlaneUnit(lat));
+  }
 
   function findMatches({ lat, lon }: Coordinates): TrackMatch[] {
-    const { x, y } = projectToPlane(lat, lon, centerLon);
+    const point = projectToPlane(lat, lon, centerLon);
     const metersPerUnit = getMetersPerPlaneUnit(lat);
-
-    function matchSegment(segmentIndex: number): SegmentMatch {
-      const start = vertices[segmentIndex] as Vertex;
-      const end = vertices[segmentIndex + 1] as Vertex;
-      const dx = end.x - start.x;
-      const dy = end.y - start.y;
-      const ratio = ((x - start.x) * dx + (y - start.y) * dy) / (dx * dx + dy * dy);
-      const fraction = ratio > 0 ? Math.min(1, ratio) : 0;
-      const offset = Math.hypot(start.x + fraction * dx - x, start.y + fraction * dy - y);
-      return {
-        segmentIndex,
-        positionMeters: interpolateLinear(start.positionMeters, end.positionMeters, fraction),
-        offsetMeters: offset * metersPerUnit,
-      };
+    const radius = (MAX_OFFSET_METERS + OFFSET_TOLERANCE_METERS) / metersPerUnit;
+    const matches = tree
+      .search(point.x - radius, point.y - radius, point.x + radius, point.y + radius)
+      .map(chunkIndex => matchChunk(chunks[chunkIndex] ?? [], point, metersPerUnit));
+    const minOffset = matches.reduce((min, match) => Math.min(min, match.offsetMeters), Infinity);
+    if (minOffset > MAX_OFFSET_METERS) {
+      return [];
     }
-
-    function matchSegmentsWithin(radiusMeters: number): SegmentMatch[] {
-      const radius = radiusMeters / metersPerUnit;
-      return tree
-        .search(x - radius, y - radius, x + radius, y + radius)
-        .map(matchSegment)
-        .filter(match => match.offsetMeters <= radiusMeters);
-    }
-
-    // Most waypoints lie on the track, where the small radius spares a search of many segments.
-    for (const maxOffsetMeters of [OFFSET_TOLERANCE_METERS, MAX_OFFSET_METERS]) {
-      const matches = matchSegmentsWithin(maxOffsetMeters + OFFSET_TOLERANCE_METERS);
-      const minOffset = matches.reduce((min, match) => Math.min(min, match.offsetMeters), Infinity);
-      if (minOffset <= maxOffsetMeters) {
-        return selectClosestPerRun(
-          matches.filter(match => match.offsetMeters <= minOffset + OFFSET_TOLERANCE_METERS),
-        ).slice(0, MAX_MATCH_COUNT);
-      }
-    }
-    return [];
+    const closeMatches = matches.filter(
+      match => match.offsetMeters <= minOffset + OFFSET_TOLERANCE_METERS,
+    );
+    return mergeAdjacentMatches(closeMatches).slice(0, MAX_MATCH_COUNT);
   }
 
-  function findNearestPositionMeters({ lat, lon }: Coordinates): number {
-    const { x, y } = projectToPlane(lat, lon, centerLon);
-    const [segmentIndex = 0] = tree.neighbors(x, y, 1);
-    return positionsMeters[segmentIndex] ?? 0;
-  }
-
-  return { findMatches, findNearestPositionMeters };
+  return { findMatches, findNearestMatch };
 }

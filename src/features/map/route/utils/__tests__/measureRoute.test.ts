@@ -68,6 +68,14 @@ describe('distance', () => {
     expect(measureLegKilometers(OUT_AND_BACK, waypoints)).toEqual([1, 3, 3, 1]);
   });
 
+  test('tells the directions apart on an out-and-back of three points', () => {
+    const points = [CLIMB[0], CLIMB[CLIMB.length - 1], CLIMB[0]];
+
+    const { positionsMeters } = measureRoute(buildTrail(points), [lake, summit, lake]);
+
+    expect(positionsMeters).toEqual([1000, 4000, 7000].map(meters => expect.closeTo(meters)));
+  });
+
   test('prefers the way out for a waypoint that is slightly nearer the way back', () => {
     expect(measureLegKilometers(OUT_AND_BACK, [trailhead, buildWaypointAt(1000, 12)])).toEqual([1]);
   });
