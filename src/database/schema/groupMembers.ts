@@ -8,7 +8,7 @@ export const groupMembers = sqliteTable(
     tripId: text('trip_id')
       .notNull()
       .references(() => trips.id, { onDelete: 'cascade' }),
-    /** Valid only on the phone that added the member; elsewhere it may identify another contact. */
+    /** Not stable: the phone assigns new ids when it merges or re-syncs contacts. */
     contactId: text('contact_id').notNull(),
     name: text('name').notNull(),
     phoneNumber: text('phone_number').notNull(),

@@ -19,7 +19,7 @@ const STATES = {
     tile: { icon: Users, tone: 'primary' },
     title: 'Who’s following along?',
     message:
-      'Pick people from your contacts. Only the names and numbers you pick are saved with the trip.',
+      'Pick the people to text from the trail. Your contacts stay on this phone.',
     action: { label: 'Choose contacts', callbackName: 'onRequestPermission' },
   },
   denied: {

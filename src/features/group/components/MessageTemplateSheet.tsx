@@ -13,7 +13,7 @@ import type { Trip } from '../../../database/schema/trips';
 import { useToday } from '../../../hooks/useClock';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme/tokens';
-import { useWaypoints } from '../../todos/hooks/useWaypoints';
+import { useWaypoints } from '../../map/hooks/useWaypoints';
 import { formatCheckIn, formatTripPlan } from '../utils/groupMessages';
 
 const TEMPLATES = [

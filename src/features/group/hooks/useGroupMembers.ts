@@ -53,5 +53,5 @@ export function useRemoveMemberWithUndo(): (member: GroupMember) => void {
     write: addMember,
   });
   return member =>
-    removeMember(member, () => showUndoToast(`Removed ${member.name}`, () => undoRemoval(member)));
+    removeMember(member, () => showUndoToast(`${member.name} removed`, () => undoRemoval(member)));
 }

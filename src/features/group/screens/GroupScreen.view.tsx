@@ -6,12 +6,12 @@ import { Screen } from '../../../components/common/Screen';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconTile } from '../../../components/ui/IconTile';
+import { useIsKeyboardVisible } from '../../map/hooks/useIsKeyboardVisible';
 import { TripHeader, type TripHeaderProps } from '../../trips/components/TripHeader';
 import { ContactList, type ContactListProps } from '../components/ContactList';
 import { EmptyAddressBook, type EmptyAddressBookProps } from '../components/EmptyAddressBook';
 import { GroupCard } from '../components/GroupCard';
 import { SavedMemberRow } from '../components/SavedMemberRow';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { styles } from './GroupScreen.styles';
 
 interface GroupScreenViewProps extends ContactListProps, EmptyAddressBookProps {

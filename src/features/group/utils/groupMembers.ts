@@ -23,7 +23,7 @@ export function assertMemberAllowed(members: readonly GroupMember[], phoneNumber
   }
 }
 
-/** An id alone is no match, because ids differ on the phone that a trip is restored to. */
+/** An id alone is no match, because ids change when the phone merges or re-syncs contacts. */
 function findContact(member: GroupMember, contacts: readonly Contact[]): Contact | undefined {
   function hasNumber(contact: Contact): boolean {
     return contact.phoneNumbers.some(({ number }) => isSamePhoneNumber(number, member.phoneNumber));

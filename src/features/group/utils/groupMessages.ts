@@ -2,6 +2,8 @@ import type { Trip } from '../../../database/schema/trips';
 import type { Waypoint } from '../../../database/schema/waypoints';
 import { isWithinRange, type IsoDate } from '../../../utils/dates';
 import type { Formatters } from '../../../utils/formatters';
+import { formatCoordinates } from '../../map/utils/coordinates';
+import { findNextWaypoint } from '../../map/utils/legs';
 import { formatTripStatus } from '../../trips/utils/tripSchedule';
 
 // Keeps the plan of a thru-hike short enough for a text message.
@@ -34,7 +36,7 @@ function formatRoute({ waypoints, formatters }: MessageContext): string {
 }
 
 function formatWaypoint(waypoint: Waypoint): string {
-  return `${waypoint.name} (${waypoint.lat.toFixed(5)}, ${waypoint.lon.toFixed(5)})`;
+  return `${waypoint.name} (${formatCoordinates(waypoint)})`;
 }
 
 export function formatTripPlan(context: MessageContext): string {
@@ -51,7 +53,7 @@ export function formatTripPlan(context: MessageContext): string {
 
 export function formatCheckIn({ trip, waypoints, today, formatters }: MessageContext): string {
   const lastVisited = waypoints.filter(waypoint => waypoint.visited).at(-1);
-  const next = waypoints.find(waypoint => !waypoint.visited);
+  const next = findNextWaypoint(waypoints);
   const dayText = isWithinRange(trip, today) ? `, ${formatTripStatus(trip, today)}` : '';
   return [
     `Check-in: ${trip.name}${dayText}`,

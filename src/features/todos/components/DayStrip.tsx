@@ -30,7 +30,7 @@ export function DayStrip({ trip, days, today, selectedDate, onSelect }: DayStrip
   const openCounts = new Map(days.map(day => [day.date, day.openCount]));
   const scrollIndex = Math.max(0, dates.indexOf(selectedDate) - LEADING_TAB_COUNT);
   const [initialScrollIndex] = useState(scrollIndex);
-  const lastScrollIndexRef = useRef(scrollIndex);
+  const previousDateRef = useRef(selectedDate);
   const { openPicker, picker } = useDateTimePicker({
     mode: 'date',
     title: 'Go to date',
@@ -39,11 +39,11 @@ export function DayStrip({ trip, days, today, selectedDate, onSelect }: DayStrip
   });
 
   useEffect(() => {
-    if (scrollIndex !== lastScrollIndexRef.current) {
-      lastScrollIndexRef.current = scrollIndex;
+    if (selectedDate !== previousDateRef.current) {
+      previousDateRef.current = selectedDate;
       listRef.current?.scrollToIndex({ index: scrollIndex, animated: !isMotionReduced });
     }
-  }, [isMotionReduced, scrollIndex]);
+  }, [isMotionReduced, scrollIndex, selectedDate]);
 
   return (
     <View style={styles.strip}>

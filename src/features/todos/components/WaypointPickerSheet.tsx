@@ -13,11 +13,8 @@ import { Text } from '../../../components/ui/Text';
 import type { Waypoint } from '../../../database/schema/waypoints';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme/tokens';
-import { normalizeSearchText } from '../../../utils/normalizeSearchText';
-import { useWaypoints } from '../hooks/useWaypoints';
-
-// Rows before this index are visible without scrolling.
-const MIN_SCROLLED_INDEX = 7;
+import { useWaypoints } from '../../map/hooks/useWaypoints';
+import { countEarlierWaypoints, filterWaypoints } from '../../map/utils/waypointList';
 
 interface SelectionProps {
   selectedId: string | null;
@@ -31,29 +28,17 @@ interface WaypointOptionsProps extends SelectionProps {
 function WaypointOptions({ waypoints, selectedId, onSelect }: WaypointOptionsProps): ReactNode {
   const { formatNumber } = useFormatters();
   const [query, setQuery] = useState('');
-  const searchText = normalizeSearchText(query);
-  const matches = useMemo(
-    () =>
-      searchText === ''
-        ? waypoints
-        : waypoints.filter(({ name }) => normalizeSearchText(name).includes(searchText)),
-    [waypoints, searchText],
-  );
-  // On a long trail the list starts where the hiker is, unless a waypoint is already linked.
-  const initialIndex = waypoints.findIndex(waypoint =>
-    selectedId === null ? !waypoint.visited : waypoint.id === selectedId,
-  );
+  const isSearching = query !== '';
+  const matches = useMemo(() => (isSearching ? filterWaypoints(waypoints, query) : waypoints), [isSearching, waypoints, query]);
 
   return (
     <>
       <SearchField label="Search waypoints" value={query} onChangeText={setQuery} />
       <SheetList
-        key={searchText}
+        key={query}
         data={matches}
         keyExtractor={waypoint => waypoint.id}
-        initialScrollIndex={
-          searchText === '' && initialIndex >= MIN_SCROLLED_INDEX ? initialIndex : undefined
-        }
+        initialScrollIndex={isSearching ? 0 : countEarlierWaypoints(waypoints)}
         renderItem={({ item }) => (
           <ListRow
             role="radio"

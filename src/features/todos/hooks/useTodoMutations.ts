@@ -118,6 +118,6 @@ export function useDeleteTodo(): DatabaseMutation<TodoItem> {
     operation: 'deleteTodo',
     tables: [todoItems],
     write: (transaction, todo: TodoItem) => deleteTodos(transaction, [todo.id]),
-    onWritten: (_result, todo) => showUndoToast(`Deleted ${todo.title}`, () => undoDeletion(todo)),
+    onWritten: (_result, todo) => showUndoToast(`${todo.title} deleted`, () => undoDeletion(todo)),
   });
 }

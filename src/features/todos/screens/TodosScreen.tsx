@@ -42,7 +42,7 @@ export function TodosScreen({ navigation, route }: TripTabProps<'Todos'>): React
   // The row leaves the overdue list, so a second tap could not reopen it.
   const completeOverdueTodo = useLatestCallback((todo: TodoItem) =>
     updateTodo({ todo, changes: { status: 'done' } }, () =>
-      showUndoToast(`Done: ${todo.title}`, () => changeTodo(todo, { status: 'open' })),
+      showUndoToast(`${todo.title} marked done`, () => changeTodo(todo, { status: 'open' })),
     ),
   );
 

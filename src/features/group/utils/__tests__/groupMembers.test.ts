@@ -20,7 +20,7 @@ test('matches the chosen contact when another shares its number', () => {
   expect([...membersByContactId.keys()]).toEqual([contact.id]);
 });
 
-test('matches by number on a phone where the saved id belongs to another contact', () => {
+test('matches by number when the saved id now belongs to another contact', () => {
   const otherContact = { ...buildContact('Ben Okafor', '555-0117'), id: contact.id };
 
   const { membersByContactId } = matchMembers(members, [
