@@ -16,7 +16,7 @@ interface AvatarProps {
 
 function hashName(name: string): number {
   return Array.from(name).reduce(
-    (hash, character) => (hash * 31 + character.charCodeAt(0)) % 1009,
+    (hash, character) => (hash * 31 + character.charCodeAt(0)) % 101,
     0,
   );
 }

@@ -61,7 +61,7 @@ export function ContactList({
           tone="warning"
           icon={UserX}
           title={`${member.name}, ${member.phoneNumber}`}
-          message="This number is no longer in your contacts, but still gets your messages."
+          message="Still in the group, but this number is no longer in your contacts."
           action={{ label: 'Remove', onPress: () => onRemoveMember(member) }}
           style={styles.banner}
         />

@@ -18,8 +18,7 @@ const STATES = {
   undetermined: {
     tile: { icon: Users, tone: 'primary' },
     title: 'Who’s following along?',
-    message:
-      'Pick the people to text from the trail. Your contacts stay on this phone.',
+    message: 'Pick the people to text from the trail. Your contacts stay on this phone.',
     action: { label: 'Choose contacts', callbackName: 'onRequestPermission' },
   },
   denied: {

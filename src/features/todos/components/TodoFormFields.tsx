@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
 import { DateField } from '../../../components/ui/DateField';
@@ -91,7 +91,7 @@ export function WaypointField({ control, trip }: TripFieldProps): ReactNode {
   );
 }
 
-export function AlertField({ control }: FormFieldProps): ReactNode {
+export function AlertField({ control, isNew }: FormFieldProps & { isNew: boolean }): ReactNode {
   const { formatTime } = useFormatters();
   const { field } = useController({ control, name: 'alertEnabled' });
   const [dayDate, time, status, repeatEndDate] = useWatch({
@@ -101,27 +101,28 @@ export function AlertField({ control }: FormFieldProps): ReactNode {
   const isPast = useClockValue(clock =>
     hasPastAlert({ dayDate, time, status, alertEnabled: field.value }, clock),
   );
+  const { dirtyFields } = useFormState({ control });
+  // A saved alert that has since fired, as when it opened this form, needs no warning.
+  const isChanged = isNew || dirtyFields.alertEnabled || dirtyFields.dayDate || dirtyFields.time;
+  const timeText = formatTime(time ?? DEFAULT_ALERT_TIME);
+  const hint = time === null ? 'unless you pick a time' : 'even without signal';
 
   return (
     <>
       <SwitchRow
         label="Alert"
         icon={Bell}
-        description={
-          time === null
-            ? `At ${formatTime(DEFAULT_ALERT_TIME)}, unless you pick a time`
-            : `At ${formatTime(time)}, even without signal`
-        }
+        description={isPast && !isChanged ? `Was due at ${timeText}` : `At ${timeText}, ${hint}`}
         isOn={field.value}
         onChange={field.onChange}
       />
-      {isPast && (
+      {isPast && isChanged && (
         <Banner
           tone="warning"
           icon={TriangleAlert}
           message={
             repeatEndDate === null
-              ? 'This time has passed. Pick a later one to get an alert.'
+              ? 'This time has passed. Pick a later one.'
               : 'Days on which this time has passed get no alert.'
           }
           style={styles.detail}

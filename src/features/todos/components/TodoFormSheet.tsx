@@ -69,7 +69,7 @@ export function TodoFormSheet({
       <TimeField control={control} />
       <WaypointField control={control} trip={trip} />
       <View>
-        <AlertField control={control} />
+        <AlertField control={control} isNew={isNew} />
         {isNew ? <RepeatField control={control} trip={trip} /> : <StatusField control={control} />}
       </View>
       <Button

@@ -54,8 +54,10 @@ export const Edit: Story = {
 };
 
 export const PastAlert: Story = {
-  args: { ...Edit.args, initialValues: toFormValues({ ...todo, time: '07:00' }) },
+  args: { initialValues: toFormValues({ ...todo, time: '07:00' }) },
 };
+
+export const OpenedFromAlert: Story = { args: { ...Edit.args, ...PastAlert.args } };
 
 export const ReadOnly: Story = {
   render: () => (

@@ -14,7 +14,7 @@ import type { Waypoint } from '../../../database/schema/waypoints';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme/tokens';
 import { useWaypoints } from '../../map/hooks/useWaypoints';
-import { countEarlierWaypoints, filterWaypoints } from '../../map/utils/waypointList';
+import { filterWaypoints } from '../../map/utils/waypointList';
 
 interface SelectionProps {
   selectedId: string | null;
@@ -25,11 +25,19 @@ interface WaypointOptionsProps extends SelectionProps {
   waypoints: readonly Waypoint[];
 }
 
+/** Returns the matches of `query`, the visited ones last: a to-do is usually for the trail ahead. */
+function listOptions(waypoints: readonly Waypoint[], query: string): Waypoint[] {
+  const matches = query === '' ? waypoints : filterWaypoints(waypoints, query);
+  return [
+    ...matches.filter(({ visited }) => !visited),
+    ...matches.filter(({ visited }) => visited),
+  ];
+}
+
 function WaypointOptions({ waypoints, selectedId, onSelect }: WaypointOptionsProps): ReactNode {
   const { formatNumber } = useFormatters();
   const [query, setQuery] = useState('');
-  const isSearching = query !== '';
-  const matches = useMemo(() => (isSearching ? filterWaypoints(waypoints, query) : waypoints), [isSearching, waypoints, query]);
+  const matches = useMemo(() => listOptions(waypoints, query), [waypoints, query]);
 
   return (
     <>
@@ -38,7 +46,6 @@ function WaypointOptions({ waypoints, selectedId, onSelect }: WaypointOptionsPro
         key={query}
         data={matches}
         keyExtractor={waypoint => waypoint.id}
-        initialScrollIndex={isSearching ? 0 : countEarlierWaypoints(waypoints)}
         renderItem={({ item }) => (
           <ListRow
             role="radio"

@@ -94,8 +94,10 @@ export function useUpdateTodo(): DatabaseMutation<TodoUpdate> {
       updateTodo(transaction, todo.id, { ...changes, updatedAt: clock.getNow() });
     },
     onWritten(_result, { todo, changes }) {
-      if (changes.alertEnabled) {
-        showAlertFeedback([{ ...todo, ...changes }]);
+      const updatedTodo = { ...todo, ...changes };
+      const isMoved = updatedTodo.dayDate !== todo.dayDate || updatedTodo.time !== todo.time;
+      if (updatedTodo.alertEnabled && (isMoved || !todo.alertEnabled)) {
+        showAlertFeedback([updatedTodo]);
       }
     },
   });

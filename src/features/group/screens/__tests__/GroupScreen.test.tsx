@@ -117,7 +117,9 @@ describe('choosing members', () => {
   test('the card gives way to the keyboard and keeps its counter', async () => {
     await renderGroupTab({ groupMembers });
 
-    await runAndFlush(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+    await runAndFlush(() =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }),
+    );
 
     expect(screen.queryByRole('button', { name: 'Remove Ana Torres' })).toBeNull();
     expect(screen.getByText('2/20')).toBeOnTheScreen();

@@ -176,6 +176,16 @@ describe('tapping an alert', () => {
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Swim');
   });
 
+  test('does not warn that the time of the delivered alert has passed', async () => {
+    const { alerts, clock } = await renderApp(seed);
+    await runAndFlush(() => clock.setNow(Date.parse('2027-08-11T17:31-07:00')));
+
+    await runAndFlush(() => alerts.tapAlert(todo.id));
+
+    expect(await screen.findByText('Was due at 17:30')).toBeOnTheScreen();
+    expect(screen.queryByText(/has passed/)).toBeNull();
+  });
+
   test('selects the day of its to-do', async () => {
     const { alerts } = await renderApp({
       ...seed,
