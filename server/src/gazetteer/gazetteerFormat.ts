@@ -36,7 +36,9 @@ export function createKindLookup(
   typesByKind: Partial<Record<PlaceKind, string[]>>,
 ): (featureType: string) => PlaceKind {
   const kindsByType = new Map(
-    PLACE_KINDS.flatMap(kind => typesByKind[kind]?.map(type => [type, kind] as const) ?? []),
+    PLACE_KINDS.flatMap(
+      kind => typesByKind[kind]?.map(type => [type.toLowerCase(), kind] as const) ?? [],
+    ),
   );
-  return featureType => kindsByType.get(featureType) ?? 'other';
+  return featureType => kindsByType.get(featureType.toLowerCase()) ?? 'other';
 }

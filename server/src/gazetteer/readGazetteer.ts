@@ -61,6 +61,7 @@ export async function* readGazetteer(filePath: string): AsyncGenerator<Place | n
     record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
+    trim: true,
   });
   const rows = pipeThrough<{ record: CsvRecord; info: Info }>(readGazetteerText(filePath), parser);
   for await (const { record, info } of rows) {

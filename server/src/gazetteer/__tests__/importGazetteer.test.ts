@@ -101,6 +101,18 @@ for (const [fileName, content] of Object.entries({
   });
 }
 
+test('ignores blank lines and rows of empty cells', async () => {
+  const result = await importFile('places.csv', `${CSV}\n  \n,,,,,,,\n`);
+
+  assert.deepEqual(result, { importedCount: 1, skippedCount: 0 });
+});
+
+test('ignores the case of a feature class', async () => {
+  await importFile('WA.txt', GNIS.replace('|Gap|', '|GAP|'));
+
+  assert.equal((await searchPlaces('test'))[0].kind, 'pass');
+});
+
 test('omits the elevation that GeoNames marks as unknown', async () => {
   await importFile('AD.txt', GEONAMES.replace('2860', '-9999'));
 
