@@ -33,6 +33,21 @@ export function findPlacesByName(
   );
 }
 
+/** Scans outward from `center`, which is fast only when `tsqueries` have many matches. */
+export function scanNearestPlaces(
+  database: Queryable,
+  tsqueries: string[],
+  center: Coordinates,
+  limit: number,
+): Promise<PlaceMatch[]> {
+  // strip(prefixes) selects the GiST index.
+  return database.query(
+    `SELECT ${MATCH_COLUMNS} FROM places WHERE strip(prefixes) @@ $1::tsquery
+     ORDER BY ${DISTANCE} LIMIT $4`,
+    [tsqueries.join(' | '), center.lat, center.lon, limit],
+  );
+}
+
 /** Returns the nearest places that match one of `tsqueries`, or prominent ones without a center. */
 export async function findPlacesByPrefixes(
   database: Queryable,
@@ -53,24 +68,36 @@ export async function findPlacesByPrefixes(
   if (!center || !sortedMatches[0]?.isTruncated) {
     return sortedMatches;
   }
-  // strip(prefixes) selects the GiST index.
-  return database.query(
-    `SELECT ${MATCH_COLUMNS} FROM places WHERE strip(prefixes) @@ $1::tsquery
-     ORDER BY ${DISTANCE} LIMIT $4`,
-    [tsqueries.join(' | '), center.lat, center.lon, limit],
+  return scanNearestPlaces(database, tsqueries, center, limit);
+}
+
+export async function isCommonPrefix(database: Queryable, prefix: string): Promise<boolean> {
+  const rows = await database.query('SELECT FROM common_prefixes WHERE prefix = $1', [prefix]);
+  return rows.length > 0;
+}
+
+/** Returns those of `candidates` that are a word of some place name. */
+export async function findKnownWords(
+  database: Queryable,
+  candidates: string[],
+): Promise<Set<string>> {
+  const rows = await database.query<{ word: string }>(
+    'SELECT word FROM place_words WHERE word = ANY($1)',
+    [candidates],
   );
+  return new Set(rows.map(row => row.word));
 }
 
 /** Returns those of `candidates` with which a word of some place name starts. */
-export function findKnownPrefixes(
+export async function findKnownPrefixes(
   database: Queryable,
   candidates: string[],
-): Promise<{ prefix: string; isWholeWord: boolean }[]> {
-  return database.query(
-    `SELECT prefix, word = prefix AS "isWholeWord"
-     FROM unnest($1::text[]) AS prefix,
+): Promise<Set<string>> {
+  const rows = await database.query<{ prefix: string }>(
+    `SELECT prefix FROM unnest($1::text[]) AS prefix,
        LATERAL (SELECT word FROM place_words WHERE word >= prefix ORDER BY word LIMIT 1) AS next_word
      WHERE starts_with(word, prefix)`,
     [candidates],
   );
+  return new Set(rows.map(row => row.prefix));
 }

@@ -79,7 +79,8 @@ export async function lockPlaces(transaction: Queryable): Promise<void> {
   await transaction.query('LOCK TABLE places IN SHARE ROW EXCLUSIVE MODE');
 }
 
-/** Updates the planner's statistics and merges the pending entries of the GIN index. */
-export async function vacuumPlaces(database: Queryable): Promise<void> {
+/** Updates the statistics that searches rely on, and merges the pending entries of the GIN index. */
+export async function optimizePlaces(database: Queryable): Promise<void> {
   await database.query('VACUUM ANALYZE places, place_words');
+  await database.query('REFRESH MATERIALIZED VIEW common_prefixes');
 }

@@ -1,5 +1,5 @@
 import type { Database, Queryable } from '../database/database';
-import { lockPlaces, vacuumPlaces, type Place } from '../database/places';
+import { lockPlaces, optimizePlaces, type Place } from '../database/places';
 import { storePlaces } from '../places/storePlaces';
 import { readGazetteer } from './readGazetteer';
 
@@ -53,6 +53,6 @@ export async function importGazetteer(
       throw new Error(`nothing was imported from ${filePath}: ${cause.message}`, { cause });
     });
   });
-  await vacuumPlaces(database);
+  await optimizePlaces(database);
   return result;
 }

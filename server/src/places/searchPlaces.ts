@@ -1,11 +1,64 @@
 import type { Queryable } from '../database/database';
 import type { Coordinates, Place } from '../database/places';
-import { findPlacesByName, findPlacesByPrefixes } from '../database/placeSearch';
+import {
+  findKnownPrefixes,
+  findKnownWords,
+  findPlacesByName,
+  findPlacesByPrefixes,
+  isCommonPrefix,
+  scanNearestPlaces,
+  type PlaceMatch,
+} from '../database/placeSearch';
 import { moveFeaturesBeforeTowns, removeDuplicates } from './resultOrder';
 import { buildSearchName, buildTsquery, splitWords } from './searchText';
-import { findTypoCorrections } from './typoCorrections';
+import { getCorrectedPhrases, selectPrefixPhrases } from './typoCorrections';
 
 const MAX_RESULT_COUNT = 20;
+
+async function findLiteralMatches(
+  database: Queryable,
+  words: string[],
+  center: Coordinates | undefined,
+): Promise<PlaceMatch[]> {
+  const options = { center, limit: MAX_RESULT_COUNT };
+  const searchName = buildSearchName(words);
+  const tsqueries = [buildTsquery(words)];
+  // For a word like "lake", counting the matches takes ten times as long as finding the nearest.
+  const isCommon =
+    center !== undefined && words.length === 1 && (await isCommonPrefix(database, searchName));
+  const matchLists = await Promise.all([
+    findPlacesByName(database, [searchName], options),
+    isCommon
+      ? scanNearestPlaces(database, tsqueries, center, MAX_RESULT_COUNT)
+      : findPlacesByPrefixes(database, tsqueries, options),
+  ]);
+  return matchLists.flat();
+}
+
+async function findCorrectedMatches(
+  database: Queryable,
+  words: string[],
+  center: Coordinates | undefined,
+): Promise<PlaceMatch[]> {
+  const options = { center, limit: MAX_RESULT_COUNT };
+  const candidatePhrases = getCorrectedPhrases(words);
+  const candidateWords = [...new Set(candidatePhrases.flat())];
+  // A correction to whole words is likelier than one to the start of a word.
+  for (const findVocabulary of [findKnownWords, findKnownPrefixes]) {
+    const vocabulary = await findVocabulary(database, candidateWords);
+    const phrases = candidatePhrases.filter(phrase => phrase.every(word => vocabulary.has(word)));
+    const tsqueries = selectPrefixPhrases(phrases, words).map(buildTsquery);
+    const matchLists = await Promise.all([
+      findPlacesByName(database, phrases.map(buildSearchName), options),
+      findPlacesByPrefixes(database, tsqueries, options),
+    ]);
+    const matches = matchLists.flat();
+    if (matches.length > 0) {
+      return matches;
+    }
+  }
+  return [];
+}
 
 /**
  * Returns exact matches of `query`, then prefix matches by distance from `center`. Only when there
@@ -16,26 +69,14 @@ export async function searchPlaces(
   query: string,
   center: Coordinates | undefined,
 ): Promise<Place[]> {
-  async function findMatches(searchNames: string[], phrases: string[][]): Promise<Place[]> {
-    const options = { center, limit: MAX_RESULT_COUNT };
-    const exactMatches = await findPlacesByName(database, searchNames, options);
-    const prefixMatches = await findPlacesByPrefixes(database, phrases.map(buildTsquery), options);
-    const matches = removeDuplicates([...exactMatches, ...prefixMatches]);
-    return moveFeaturesBeforeTowns(matches).slice(0, MAX_RESULT_COUNT);
-  }
-
   const words = splitWords(query);
   if (words.length === 0) {
     return [];
   }
-  const literalMatches = await findMatches([buildSearchName(words)], [words]);
-  if (literalMatches.length > 0) {
-    return literalMatches;
-  }
-  const corrections = await findTypoCorrections(database, words);
-  const wholeWordMatches = await findMatches(corrections.searchNames, corrections.wholeWordPhrases);
-  if (wholeWordMatches.length > 0) {
-    return wholeWordMatches;
-  }
-  return findMatches([], corrections.partialPhrases);
+  const literalMatches = await findLiteralMatches(database, words, center);
+  const matches =
+    literalMatches.length > 0
+      ? literalMatches
+      : await findCorrectedMatches(database, words, center);
+  return moveFeaturesBeforeTowns(removeDuplicates(matches)).slice(0, MAX_RESULT_COUNT);
 }

@@ -1,20 +1,10 @@
-import type { Queryable } from '../database/database';
-import { findKnownPrefixes } from '../database/placeSearch';
-import { buildSearchName, expandAbbreviation } from './searchText';
+import { expandAbbreviation } from './searchText';
 
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz ';
 // Almost any shorter string starts some word, so as a prefix it says nothing about what was meant.
 const MIN_CORRECTED_PREFIX_LENGTH = 3;
 // Each word of each phrase costs an index lookup, so this bounds the work of one request.
 const MAX_LOOKUP_COUNT = 120;
-
-/** Queries that differ from the typed one by one typo. A phrase is a list of words. */
-interface TypoCorrections {
-  searchNames: string[];
-  wholeWordPhrases: string[][];
-  /** Phrases in which a word is only the start of a known word. */
-  partialPhrases: string[][];
-}
 
 /** Returns `text` with each possible insertion, replacement, deletion or adjacent transposition. */
 function getSingleEdits(text: string): string[] {
@@ -35,32 +25,16 @@ function getSingleEdits(text: string): string[] {
   return [...edits];
 }
 
-/** Returns the corrections of `typedWords` whose words all occur in place names. */
-export async function findTypoCorrections(
-  database: Queryable,
-  typedWords: string[],
-): Promise<TypoCorrections> {
-  const phrases = getSingleEdits(typedWords.join(' ')).map(text =>
-    text.split(' ').map(expandAbbreviation),
-  );
-  const rows = await findKnownPrefixes(database, [...new Set(phrases.flat())]);
-  const knownWords = new Set(rows.filter(row => row.isWholeWord).map(row => row.prefix));
-  const usablePrefixes = new Set(
-    rows
-      .map(row => row.prefix)
-      .filter(
-        prefix => prefix.length >= MIN_CORRECTED_PREFIX_LENGTH || typedWords.includes(prefix),
-      ),
-  );
+/** Returns every phrase, as a list of words, that is one typo away from `typedWords`. */
+export function getCorrectedPhrases(typedWords: string[]): string[][] {
+  return getSingleEdits(typedWords.join(' ')).map(text => text.split(' ').map(expandAbbreviation));
+}
 
-  const hasOnlyKnownWords = (words: string[]): boolean => words.every(word => knownWords.has(word));
-  const usablePhrases = phrases.filter(words => words.every(word => usablePrefixes.has(word)));
-  const maxPhraseCount = Math.floor(MAX_LOOKUP_COUNT / typedWords.length);
-  return {
-    searchNames: phrases.filter(hasOnlyKnownWords).map(buildSearchName),
-    wholeWordPhrases: usablePhrases.filter(hasOnlyKnownWords).slice(0, maxPhraseCount),
-    partialPhrases: usablePhrases
-      .filter(words => !hasOnlyKnownWords(words))
-      .slice(0, maxPhraseCount),
-  };
+/** Returns the corrected `phrases` that are worth a prefix search. */
+export function selectPrefixPhrases(phrases: string[][], typedWords: string[]): string[][] {
+  return phrases
+    .filter(words =>
+      words.every(word => word.length >= MIN_CORRECTED_PREFIX_LENGTH || typedWords.includes(word)),
+    )
+    .slice(0, Math.floor(MAX_LOOKUP_COUNT / typedWords.length));
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertError, setUpTestServer } from '../../__tests__/support/testServer';
-import type { Coordinates, Place } from '../../database/places';
+import { optimizePlaces, type Coordinates, type Place } from '../../database/places';
 import { storePlaces } from '../storePlaces';
 
 const DEFAULT_VALUES = {
@@ -131,11 +131,12 @@ test('measures nearness across the antimeridian', async () => {
   assert.deepEqual(await searchIds('lake', { lat: -16.8, lon: 179.9 }), ['near', 'far']);
 });
 
-for (const matchCount of [1000, 1500]) {
+for (const matchCount of [1000, 1500, 8000]) {
   test(`returns the nearest 20 of ${matchCount} matches`, async () => {
     await insertPlaces(
-      Array.from({ length: matchCount }, (_, index) => ({ lat: index / 100, lon: 0 })),
+      Array.from({ length: matchCount }, (_, index) => ({ lat: index / 1000, lon: 0 })),
     );
+    await optimizePlaces(server.database);
     const expectedIds = Array.from({ length: 20 }, (_, index) => `p${matchCount - 1 - index}`);
 
     assert.deepEqual(await searchIds('lake', { lat: 20, lon: 0 }), expectedIds);
