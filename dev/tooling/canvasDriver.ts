@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 import {
-  interpolatePoints,
   PAGE_RECT,
   type Point,
 } from '../../src/features/journal/canvas/model/geometry';
-import { sampleCurve } from '../fixtures/canvasElements';
+import { sampleLine } from '../fixtures/canvasElements';
 
-const DRAG_MOVE_COUNT = 8;
+const PINCH_MOVE_COUNT = 8;
+/** Chromium takes a finger that lifts while moving for a fling, and then ignores the next tap. */
+const LIFT_DELAY_MS = 100;
 
 /** Touches the open canvas. Every point is in page units at zoom 1. */
 export interface CanvasDriver {
@@ -29,6 +30,8 @@ export async function createCanvasDriver(page: Page): Promise<CanvasDriver> {
   if (!pageBox) {
     throw new Error('the canvas page is not visible');
   }
+  // Chromium follows a tap with a click, which would hit the backdrop of a sheet that the tap opened.
+  await page.getByTestId('canvas-touch-area').evaluate(area => area.addEventListener('touchend', event => event.cancelable && event.preventDefault()));
   const { x: left, y: top } = pageBox;
   const scale = pageBox.width / PAGE_RECT.width;
 
@@ -55,8 +58,9 @@ export async function createCanvasDriver(page: Page): Promise<CanvasDriver> {
     await moveAlong(points.slice(1));
   }
 
-  function liftFingers(): Promise<void> {
-    return dispatchTouches('touchEnd', []);
+  async function liftFingers(): Promise<void> {
+    await page.waitForTimeout(LIFT_DELAY_MS);
+    await dispatchTouches('touchEnd', []);
   }
 
   async function drawAlong(points: readonly Point[]): Promise<void> {
@@ -72,10 +76,10 @@ export async function createCanvasDriver(page: Page): Promise<CanvasDriver> {
     selectTool: name => page.getByRole('radio', { name, exact: true }).tap(),
     tapAt: point => drawAlong([point]),
     dragBetween: (start, end) =>
-      drawAlong(sampleCurve(DRAG_MOVE_COUNT, fraction => interpolatePoints(start, end, fraction))),
+      drawAlong(sampleLine(start, end)),
     async pinchAt({ x, y }, factor) {
-      for (let moveIndex = 0; moveIndex <= DRAG_MOVE_COUNT; moveIndex += 1) {
-        const offset = 20 * (1 + ((factor - 1) * moveIndex) / DRAG_MOVE_COUNT);
+      for (let moveIndex = 0; moveIndex <= PINCH_MOVE_COUNT; moveIndex += 1) {
+        const offset = 20 * (1 + ((factor - 1) * moveIndex) / PINCH_MOVE_COUNT);
         await dispatchTouches(moveIndex === 0 ? 'touchStart' : 'touchMove', [
           { x: x - offset, y },
           { x: x + offset, y },

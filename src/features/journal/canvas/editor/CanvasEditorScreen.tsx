@@ -14,6 +14,7 @@ import { useCanvasExport } from '../../hooks/useCanvasExport';
 import { useDeleteCanvas } from '../../hooks/useDeleteCanvas';
 import { useLinedSettings } from '../../hooks/useLinedSettings';
 import { usePageDetails } from '../../hooks/usePageDetails';
+import { useThumbnails } from '../../hooks/useThumbnails';
 import {
   CanvasEditorScreenView,
   type EditorSheet,
@@ -56,6 +57,7 @@ export function CanvasEditorScreen({
   );
   const { selectBackground, flatteningView } = useBackground(editor, momentsCanvases);
   const { exportCanvas, exportView } = useCanvasExport();
+  const { refreshThumbnail, thumbnailView } = useThumbnails();
   const { editDetails, detailsSheet } = usePageDetails(trip);
   const updatePage = useUpdatePage(canvas);
   const deleteCanvas = useDeleteCanvas();
@@ -73,6 +75,7 @@ export function CanvasEditorScreen({
     <>
       {flatteningView}
       {exportView}
+      {thumbnailView}
       <CanvasEditorScreenView
         editor={editor}
         resources={resources}
@@ -82,6 +85,7 @@ export function CanvasEditorScreen({
         momentsCanvases={momentsCanvases}
         sheet={sheet}
         onSheetChange={setSheet}
+        onRefreshThumbnail={refreshThumbnail}
         onToggleDotGrid={() => updatePage({ dotGrid: !canvas.dotGrid })}
         onSelectBackground={selectBackground}
         onEditDetails={() => editDetails(canvas)}

@@ -6,6 +6,7 @@ import type { Canvas } from '../../../../database/schema/canvases';
 import type { MediaAsset } from '../../../../database/schema/mediaAssets';
 import { MediaPickerSheet } from '../../../media/components/MediaPickerSheet';
 import { ReadOnlyBanner } from '../../../subscription/components/ReadOnlyBanner';
+import type { RefreshThumbnail } from '../../hooks/useThumbnails';
 import { PageResourcesContext, type PageResources } from '../rendering/PageResources';
 import { useCanvasEditorStyles } from './CanvasEditorScreen.styles';
 import { BackgroundSheet } from './components/BackgroundSheet';
@@ -35,6 +36,7 @@ export interface CanvasEditorScreenViewProps {
   momentsCanvases: readonly Canvas[];
   sheet: EditorSheet | null;
   onSheetChange(sheet: EditorSheet | null): void;
+  onRefreshThumbnail: RefreshThumbnail | undefined;
   onToggleDotGrid(): void;
   onSelectBackground(choice: BackgroundChoice): void;
   onEditDetails(): void;
@@ -68,6 +70,7 @@ function OpenSheet(props: CanvasEditorScreenViewProps): ReactNode {
           canvas={editor.canvas}
           momentsCanvases={momentsCanvases}
           resources={resources}
+          onRefreshThumbnail={props.onRefreshThumbnail}
           onSelect={choice => {
             closeSheet();
             props.onSelectBackground(choice);

@@ -60,7 +60,8 @@ export function setElementText(
   };
   const isTooTall = fitted.kind !== 'image' && fitted.height > PAGE_RECT.height;
   const sized = isTooTall ? fitElement({ ...fitted, ...fullWidthFrame }, lineSpacing) : fitted;
-  return { ...sized, y: Math.min(sized.y, PAGE_RECT.height - sized.height) };
+  const maxY = Math.max(PAGE_RECT.height - PAGE_MARGIN - sized.height, 0);
+  return { ...sized, y: Math.min(sized.y, maxY) };
 }
 
 export function createTextFormSchema(

@@ -1,7 +1,7 @@
 import { getDistance, interpolatePoints, ORIGIN, type Point } from './geometry';
 import { formatPoint, getDotsPath, getPolylinePath } from './shapePaths';
 import { recognizeShape } from './shapeRecognition';
-import { smoothPoints } from './smoothing';
+import { sampleSpline, smoothPoints } from './smoothing';
 
 // In points on screen, so that drawing feels the same at every zoom.
 const SMOOTHING_SPACING = 3;
@@ -14,7 +14,7 @@ export interface LiveStroke {
   inputPoints: readonly Point[];
   /** The result of the latest pause, which replaces the first `inputCount` input points. */
   pause: { inputCount: number; smoothedPoints: readonly Point[]; shape: readonly Point[] | null };
-  /** SVG path data, extended by each move instead of being built again. */
+  /** A quadratic spline as SVG path data, extended by each move instead of being built again. */
   path: string;
 }
 
@@ -54,7 +54,7 @@ export function pauseStroke(
   if (inputPoints.length === 1) {
     return stroke;
   }
-  const smoothedPoints = smoothPoints(inputPoints, SMOOTHING_SPACING / scale);
+  const smoothedPoints = smoothPoints(sampleSpline(inputPoints), SMOOTHING_SPACING / scale);
   const shape = isSnappingEnabled ? recognizeShape(smoothedPoints) : null;
   const pause = { inputCount: inputPoints.length, smoothedPoints, shape };
   return { inputPoints, pause, path: getPolylinePath(smoothedPoints) };
@@ -72,5 +72,5 @@ export function getLiveStrokePoints(stroke: LiveStroke): readonly Point[] {
   const { inputCount, smoothedPoints, shape } = stroke.pause;
   return isPaused(stroke) && shape
     ? shape
-    : [...smoothedPoints, ...stroke.inputPoints.slice(inputCount)];
+    : [...smoothedPoints, ...sampleSpline(stroke.inputPoints.slice(inputCount))];
 }

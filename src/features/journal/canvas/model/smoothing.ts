@@ -25,6 +25,23 @@ export function resamplePoints(points: readonly Point[], spacing: number): Point
   return length === 0 ? samples : [...samples, ...points.slice(-1)];
 }
 
+function cutCorners(points: readonly Point[]): Point[] {
+  'worklet';
+  return points.flatMap((point, index) => {
+    const previous = points[index - 1];
+    const next = points[index + 1];
+    return previous && next
+      ? [interpolatePoints(point, previous, 0.25), interpolatePoints(point, next, 0.25)]
+      : [point];
+  });
+}
+
+/** Chaikin's algorithm: approximates the quadratic spline that has `points` as control points. */
+export function sampleSpline(points: readonly Point[]): Point[] {
+  'worklet';
+  return cutCorners(cutCorners(points));
+}
+
 /** Moves each inner point by `weight` towards the midpoint of its neighbors. */
 function applyLaplacian(points: readonly Point[], weight: number): Point[] {
   'worklet';

@@ -2,19 +2,22 @@ import { memo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { shallow } from 'zustand/shallow';
 import type { Chunk } from '../model/document';
-import { getInkPaths } from './inkPaths';
+import { getInkPaths, type InkStyle } from './inkPaths';
 import { PageSvg, type PageProjection } from './PageSvg';
 
+const InkPath = memo(function InkPath({
+  data,
+  style,
+}: {
+  data: string;
+  style: InkStyle;
+}): ReactNode {
+  return <Path testID="ink" d={data} strokeLinecap="round" strokeLinejoin="round" {...style} />;
+});
+
 const InkChunk = memo(function InkChunk({ chunk }: { chunk: Chunk }): ReactNode {
-  return getInkPaths(chunk.elements).map(({ data, style }, index) => (
-    <Path
-      key={index}
-      testID="ink"
-      d={data}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      {...style}
-    />
+  return getInkPaths(chunk.elements).map(({ key, data, style }) => (
+    <InkPath key={key} data={data} style={style} />
   ));
 });
 

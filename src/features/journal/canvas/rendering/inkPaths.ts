@@ -18,12 +18,15 @@ export interface InkStyle {
   fillOpacity?: number;
 }
 
-export interface InkPath {
+interface InkPath {
   data: string;
   style: InkStyle;
   /** Consecutive paths with the same key look the same when they are drawn as one. */
   batchKey?: string;
 }
+
+/** One or more paths, keyed by the first element among them. */
+type InkBatch = InkPath & { key: string };
 
 export function getBrushStyle(brush: Brush, { color, strokeWidth }: LineStyle): InkStyle {
   const style = { stroke: color, strokeWidth: getBrushWidth(brush, strokeWidth), fill: 'none' };
@@ -72,17 +75,19 @@ function renderInk(element: CanvasElement<InkKind>): InkPath[] {
 }
 
 // Elements are immutable, so an edit renders only the elements that it adds to a chunk.
-const pathCache = new WeakMap<CanvasElement, InkPath[]>();
+const pathCache = new WeakMap<CanvasElement, InkBatch[]>();
 
-function getCachedPaths(element: CanvasElement<InkKind>): InkPath[] {
-  const paths = pathCache.get(element) ?? renderInk(element);
+function getCachedPaths(element: CanvasElement<InkKind>): InkBatch[] {
+  const paths =
+    pathCache.get(element) ??
+    renderInk(element).map((path, index) => ({ ...path, key: `${element.id}/${index}` }));
   pathCache.set(element, paths);
   return paths;
 }
 
 /** Returns the ink among `elements` as few paths as possible, since each becomes a native view. */
-export function getInkPaths(elements: readonly CanvasElement[]): InkPath[] {
-  const batches: InkPath[] = [];
+export function getInkPaths(elements: readonly CanvasElement[]): InkBatch[] {
+  const batches: InkBatch[] = [];
   for (const path of elements.filter(isInk).flatMap(getCachedPaths)) {
     const lastBatch = batches.at(-1);
     if (path.batchKey !== undefined && lastBatch?.batchKey === path.batchKey) {

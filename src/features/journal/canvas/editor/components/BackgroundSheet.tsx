@@ -1,17 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { StoredImage } from '../../../../../components/common/StoredImage';
+import { View } from 'react-native';
 import { Sheet } from '../../../../../components/modals/Sheet';
 import { SheetList } from '../../../../../components/modals/SheetList';
 import { Text } from '../../../../../components/ui/Text';
 import { Touchable } from '../../../../../components/ui/Touchable';
-import { canvasElements } from '../../../../../database/schema/canvasElements';
 import type { Canvas } from '../../../../../database/schema/canvases';
-import { useDatabaseQuery } from '../../../../../hooks/useDatabaseQuery';
 import { createStyles } from '../../../../../theme/createStyles';
 import { canvasColors, radii, spacing } from '../../../../../theme/tokens';
-import { readElements } from '../../canvasContent';
-import type { CanvasElement } from '../../model/elements';
+import { PageThumbnail } from '../../../components/PageThumbnail';
+import type { RefreshThumbnail } from '../../../hooks/useThumbnails';
+import type { CanvasContent } from '../../canvasContent';
 import { PAGE_RECT } from '../../model/geometry';
 import { CanvasPage } from '../../rendering/CanvasPage';
 import type { PageResources } from '../../rendering/PageResources';
@@ -19,61 +17,38 @@ import type { BackgroundChoice } from '../hooks/useBackground';
 
 const COLUMN_COUNT = 3;
 const PLAIN_LABELS = { none: 'None', nightSky: 'Night sky' };
-const NO_ELEMENTS: CanvasElement[] = [];
-
-interface PreviewProps {
-  canvas: Canvas;
-  resources: PageResources;
-  width: number;
-}
-
-/** Draws a Moments page whose thumbnail is missing or out of date. */
-function SourcePage({ canvas, resources, width }: PreviewProps): ReactNode {
-  const elements = useDatabaseQuery({
-    queryKey: ['canvasElements', canvas.id],
-    tables: [canvasElements],
-    read: database => readElements(database, canvas.id).elements,
-  });
-  return <CanvasPage content={{ ...resources, canvas, elements }} width={width} />;
-}
-
-function BackgroundPreview({
-  choice,
-  canvas,
-  resources,
-  width,
-}: PreviewProps & { choice: BackgroundChoice }): ReactNode {
-  if (typeof choice === 'string') {
-    const content = {
-      ...resources,
-      canvas: { ...canvas, backgroundType: choice },
-      elements: NO_ELEMENTS,
-    };
-    return <CanvasPage content={content} width={width} />;
-  }
-  return choice.thumbnailPath !== null && choice.thumbnailRevision === choice.revision ? (
-    <StoredImage path={choice.thumbnailPath} style={StyleSheet.absoluteFill} />
-  ) : (
-    <SourcePage canvas={choice} resources={resources} width={width} />
-  );
-}
 
 interface BackgroundSheetProps {
   canvas: Canvas;
   momentsCanvases: readonly Canvas[];
   resources: PageResources;
+  onRefreshThumbnail: RefreshThumbnail | undefined;
   onSelect(choice: BackgroundChoice): void;
   onClose(): void;
+}
+
+function PagePreview({ content }: { content: CanvasContent }): ReactNode {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      aria-hidden
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={styles.preview}
+    >
+      {width > 0 && <CanvasPage content={content} width={width} />}
+    </View>
+  );
 }
 
 function BackgroundTile({
   choice,
   canvas,
   resources,
+  onRefreshThumbnail,
   onSelect,
 }: BackgroundSheetProps & { choice: BackgroundChoice }): ReactNode {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
   const isPlain = typeof choice === 'string';
   const label = isPlain ? PLAIN_LABELS[choice] : choice.title;
   const isSelected = isPlain
@@ -89,20 +64,13 @@ function BackgroundTile({
       style={styles.tile}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <View
-          aria-hidden
-          onLayout={event => setWidth(event.nativeEvent.layout.width)}
-          style={styles.preview}
-        >
-          {width > 0 && (
-            <BackgroundPreview
-              choice={choice}
-              canvas={canvas}
-              resources={resources}
-              width={width}
-            />
-          )}
-        </View>
+        {isPlain ? (
+          <PagePreview
+            content={{ ...resources, canvas: { ...canvas, backgroundType: choice }, elements: [] }}
+          />
+        ) : (
+          <PageThumbnail canvas={choice} onRefresh={onRefreshThumbnail} />
+        )}
       </View>
       <Text
         variant="detailStrong"
@@ -142,14 +110,14 @@ export function BackgroundSheet(props: BackgroundSheetProps): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   grid: { flex: 1, marginHorizontal: -spacing.xs },
   tile: { gap: spacing.xs, paddingHorizontal: spacing.xxs, paddingBottom: spacing.lg },
-  ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.md },
+  ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.lg },
   selectedRing: { borderColor: colors.primary },
   preview: {
     aspectRatio: PAGE_RECT.width / PAGE_RECT.height,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radii.sm,
+    borderRadius: radii.md,
     backgroundColor: canvasColors.paper,
   },
 }));

@@ -72,7 +72,7 @@ function ZoomablePage({ size }: { size: Size }): ReactNode {
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View testID="canvas-touch-area" collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View style={[styles.transformedLayer, liveStyle]}>
             <View style={[styles.transformedLayer, pageStyle]}>
               <PageLayers projection={projection} context={context} gestureState={state} />

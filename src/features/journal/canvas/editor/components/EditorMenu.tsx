@@ -1,5 +1,5 @@
-import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mouse-pointer';
@@ -37,7 +37,7 @@ export function EditorMenu({
       onPress: () => selectAll(editor),
     },
     {
-      icon: ClipboardCopy,
+      icon: Copy,
       label: 'Copy',
       isDisabled: !hasSelection,
       onPress: () => copySelection(editor),

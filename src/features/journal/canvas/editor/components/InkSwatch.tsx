@@ -34,7 +34,7 @@ export function InkSwatch({ name, isSelected, onPress }: InkSwatchProps): ReactN
 const useStyles = createStyles(({ colors }) => ({
   target: {
     flexGrow: 1,
-    width: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import Copy from 'lucide-react-native/icons/copy';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import FrameIcon from 'lucide-react-native/icons/frame';
 import LayersArrowDown from 'lucide-react-native/icons/layers-arrow-down';
 import LayersArrowUp from 'lucide-react-native/icons/layers-arrow-up';
@@ -38,7 +38,7 @@ interface SelectionAction {
 
 function getPrimaryAction(editor: Editor, element: CanvasElement | null): SelectionAction {
   if (element?.kind !== 'image') {
-    return { icon: ClipboardCopy, label: 'Copy', onPress: () => copySelection(editor) };
+    return { icon: Copy, label: 'Copy', onPress: () => copySelection(editor) };
   }
   const label = element.payload.borderWidth > 0 ? 'Remove border' : 'Add border';
   return { icon: FrameIcon, label, onPress: () => toggleBorder(editor) };
@@ -51,7 +51,7 @@ function listActions(editor: Editor, element: CanvasElement | null): SelectionAc
   }
   const actions = [
     getPrimaryAction(editor, element),
-    { icon: Copy, label: 'Duplicate', onPress: () => duplicateSelection(editor) },
+    { icon: CopyPlus, label: 'Duplicate', onPress: () => duplicateSelection(editor) },
     {
       icon: LayersArrowUp,
       label: 'Bring forward',

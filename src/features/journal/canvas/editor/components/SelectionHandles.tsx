@@ -2,7 +2,16 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { canvasColors, radii } from '../../../../../theme/tokens';
-import { createFrame, scalePoint, type Size } from '../../model/geometry';
+import { createLineFrame } from '../../model/createElements';
+import {
+  convertToLocal,
+  createFrame,
+  getFramePoint,
+  scalePoint,
+  type Frame,
+  type Point,
+  type Size,
+} from '../../model/geometry';
 import type { HandleKind, SelectionGeometry } from '../../model/selection';
 import { getSelectionColor } from '../../rendering/colors';
 import { getFrameStyle } from '../../rendering/viewStyles';
@@ -20,6 +29,12 @@ const HANDLE_SIZES: Record<HandleKind, Size> = {
   height: { width: 18, height: 8 },
 };
 
+/** Returns the line from the rotation handle to the nearer edge of `outline`. */
+function getStemFrame(outline: Frame, handlePoint: Point): Frame {
+  const edgePoint = getFramePoint(outline, 0, Math.sign(convertToLocal(outline, handlePoint).y));
+  return createLineFrame(handlePoint, edgePoint);
+}
+
 interface SelectionHandlesProps {
   selection: SelectionGeometry;
   scale: number;
@@ -31,11 +46,21 @@ export function SelectionHandles({ selection, scale, isLocked }: SelectionHandle
   const borderColor = getSelectionColor(useEditor().canvas);
   const { outline } = selection;
   const handles = isLocked ? [] : selection.handles;
+  const rotationHandle = handles.find(handle => handle.kind === 'rotate');
   const isLine = handles.some(handle => handle.kind === 'lineStart');
 
   return (
     <>
       {!isLine && <View style={[styles.outline, getFrameStyle(outline, scale), { borderColor }]} />}
+      {rotationHandle && (
+        <View
+          style={[
+            styles.stem,
+            getFrameStyle(getStemFrame(outline, rotationHandle.point), scale),
+            { borderColor },
+          ]}
+        />
+      )}
       {handles.map(({ kind, point }, index) => (
         <View
           key={index}
@@ -58,6 +83,7 @@ export function SelectionHandles({ selection, scale, isLocked }: SelectionHandle
 
 const styles = StyleSheet.create({
   outline: { borderWidth: 1.5 },
+  stem: { borderTopWidth: 1.5 },
   handle: {
     borderRadius: radii.pill,
     borderWidth: 2,

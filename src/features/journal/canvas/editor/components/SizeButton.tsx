@@ -51,7 +51,7 @@ export function SizeButton({ size, subject, isSelected, onPress }: SizeButtonPro
 const useStyles = createStyles(({ colors }) => ({
   target: {
     flexGrow: 1,
-    width: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -70,5 +70,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.md,
   },
   selected: { backgroundColor: colors.primaryFill },
-  optionsIndicator: { position: 'absolute', top: spacing.xs, left: spacing.xs },
+  optionsIndicator: { position: 'absolute', top: 3, left: 5 },
 }));
