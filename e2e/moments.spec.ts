@@ -5,7 +5,10 @@ import { createCanvasDriver } from '../dev/tooling/canvasDriver';
 import type { PreviewDriver } from '../dev/tooling/previewDriver';
 import { test } from './support/test';
 
-const WAVE = sampleCurve(30, fraction => ({ x: 220 + 110 * fraction, y: 490 + 12 * Math.sin(12 * fraction) }));
+const WAVE = sampleCurve(30, fraction => ({
+  x: 220 + 110 * fraction,
+  y: 490 + 12 * Math.sin(12 * fraction),
+}));
 
 async function openNewPage(app: PreviewDriver, page: Page) {
   await app.openApp({ trips: [buildTrip()], entitlement: 'basic', device: { camera: 'granted' } });
@@ -49,7 +52,9 @@ test('a collage built by touch is unchanged after a reload', async ({ app, page 
   await app.tapButton(/, Moments$/);
 
   await expect(page.getByRole('img', { name: 'Photo: 17 km today' })).toBeVisible();
-  await expect.poll(async () => (await page.getByTestId('canvas-page').screenshot()).equals(expectedPicture)).toBe(true);
+  await expect
+    .poll(async () => (await page.getByTestId('canvas-page').screenshot()).equals(expectedPicture))
+    .toBe(true);
 });
 
 test('a stroke drawn while zoomed in lands under the finger', async ({ app, page }) => {
@@ -59,10 +64,13 @@ test('a stroke drawn while zoomed in lands under the finger', async ({ app, page
   await canvas.dragBetween({ x: 180, y: 270 }, { x: 288, y: 270 });
   await app.tapButton('Zoom 300%, show the whole page');
 
-  const bounds = await page.getByTestId('canvas-page').getByTestId('ink').evaluate((path: SVGPathElement) => {
-    const { x, y, width } = path.getBBox();
-    return [x, y, width].map(Math.round);
-  });
+  const bounds = await page
+    .getByTestId('canvas-page')
+    .getByTestId('ink')
+    .evaluate((path: SVGPathElement) => {
+      const { x, y, width } = path.getBBox();
+      return [x, y, width].map(Math.round);
+    });
   expect(bounds).toEqual([180, 270, 36]);
 });
 
@@ -70,7 +78,11 @@ test('the ruler shows its snapped angle while the finger is down', async ({ app,
   const canvas = await openNewPage(app, page);
   await canvas.selectTool('Ruler');
 
-  await canvas.pressAlong([{ x: 100, y: 300 }, { x: 150, y: 275 }, { x: 200, y: 248 }]);
+  await canvas.pressAlong([
+    { x: 100, y: 300 },
+    { x: 150, y: 275 },
+    { x: 200, y: 248 },
+  ]);
 
   await expect(page.getByTestId('ruler-angle')).toHaveValue('30°');
 });

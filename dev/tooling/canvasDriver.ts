@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
-import {
-  PAGE_RECT,
-  type Point,
-} from '../../src/features/journal/canvas/model/geometry';
+import { PAGE_RECT, type Point } from '../../src/features/journal/canvas/model/geometry';
 import { sampleLine } from '../fixtures/canvasElements';
 
 const PINCH_MOVE_COUNT = 8;
@@ -14,8 +11,6 @@ export interface CanvasDriver {
   selectTool(name: string): Promise<void>;
   /** Lands a finger on the first of `points`, moves it through the rest, and keeps it down. */
   pressAlong(points: readonly Point[]): Promise<void>;
-  /** Moves the finger that is down through `points`, one per frame. */
-  moveAlong(points: readonly Point[]): Promise<void>;
   liftFingers(): Promise<void>;
   tapAt(point: Point): Promise<void>;
   drawAlong(points: readonly Point[]): Promise<void>;
@@ -30,8 +25,6 @@ export async function createCanvasDriver(page: Page): Promise<CanvasDriver> {
   if (!pageBox) {
     throw new Error('the canvas page is not visible');
   }
-  // Chromium follows a tap with a click, which would hit the backdrop of a sheet that the tap opened.
-  await page.getByTestId('canvas-touch-area').evaluate(area => area.addEventListener('touchend', event => event.cancelable && event.preventDefault()));
   const { x: left, y: top } = pageBox;
   const scale = pageBox.width / PAGE_RECT.width;
 
@@ -47,15 +40,11 @@ export async function createCanvasDriver(page: Page): Promise<CanvasDriver> {
     await session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
 
-  async function moveAlong(points: readonly Point[]): Promise<void> {
-    for (const point of points) {
-      await dispatchTouches('touchMove', [point]);
-    }
-  }
-
   async function pressAlong(points: readonly Point[]): Promise<void> {
     await dispatchTouches('touchStart', points.slice(0, 1));
-    await moveAlong(points.slice(1));
+    for (const point of points.slice(1)) {
+      await dispatchTouches('touchMove', [point]);
+    }
   }
 
   async function liftFingers(): Promise<void> {
@@ -70,13 +59,11 @@ export async function createCanvasDriver(page: Page): Promise<CanvasDriver> {
 
   return {
     pressAlong,
-    moveAlong,
     liftFingers,
     drawAlong,
     selectTool: name => page.getByRole('radio', { name, exact: true }).tap(),
     tapAt: point => drawAlong([point]),
-    dragBetween: (start, end) =>
-      drawAlong(sampleLine(start, end)),
+    dragBetween: (start, end) => drawAlong(sampleLine(start, end)),
     async pinchAt({ x, y }, factor) {
       for (let moveIndex = 0; moveIndex <= PINCH_MOVE_COUNT; moveIndex += 1) {
         const offset = 20 * (1 + ((factor - 1) * moveIndex) / PINCH_MOVE_COUNT);

@@ -7,9 +7,13 @@ export const BRUSHES = ['pen', 'highlighter', 'dashed', 'filled'] as const;
 
 export type Brush = (typeof BRUSHES)[number];
 
+/** Far beyond what the tools produce. A larger number in an imported row could exhaust the renderer. */
+const MAX_MAGNITUDE = 100_000;
+
+const boundedNumber = z.number().min(-MAX_MAGNITUDE).max(MAX_MAGNITUDE);
 const color = z.string().regex(/^#[\dA-F]{6}$/i);
-const strokeWidth = z.number().positive();
-const fontSize = z.number().positive();
+const strokeWidth = boundedNumber.positive();
+const fontSize = boundedNumber.positive();
 
 const PAYLOAD_SCHEMAS = {
   stroke: z.object({
@@ -18,7 +22,7 @@ const PAYLOAD_SCHEMAS = {
     brush: z.enum(BRUSHES),
     path: z.string().regex(STROKE_PATH_PATTERN),
     /** Applied to `path` when it is drawn, so that resizing loses no precision. */
-    scale: z.number().positive(),
+    scale: boundedNumber.positive(),
   }),
   /** A line and an arrow run along the x axis of a frame whose height is 0. */
   rulerLine: z.object({ color, strokeWidth }),
@@ -30,13 +34,13 @@ const PAYLOAD_SCHEMAS = {
     fontSize,
     text: z.string(),
     /** The tip of the tail, in the frame's local coordinates. */
-    tail: z.object({ x: z.number(), y: z.number() }),
+    tail: z.object({ x: boundedNumber, y: boundedNumber }),
   }),
   text: z.object({ color, fontSize, text: z.string() }),
   /** The frame includes the border and the caption. */
   image: z.object({
     mediaId: z.string(),
-    borderWidth: z.number().nonnegative(),
+    borderWidth: boundedNumber.nonnegative(),
     borderColor: color,
     caption: z.string(),
   }),
@@ -83,9 +87,12 @@ export function serializeElement(element: CanvasElement, canvasId: string): Canv
   return { ...element, canvasId, payload: JSON.stringify(element.payload) };
 }
 
-/** Returns null for a row with an unknown kind or an invalid payload. */
+/** Returns null for a row with an unknown kind, an invalid payload or a frame out of range. */
 export function parseElement(row: CanvasElementRow): CanvasElement | null {
   const { id, kind, x, y, width, height, rotation } = row;
+  if ([x, y, width, height, rotation].some(value => Math.abs(value) > MAX_MAGNITUDE)) {
+    return null;
+  }
   try {
     const payload = PAYLOAD_SCHEMAS[kind as ElementKind].parse(JSON.parse(row.payload));
     return { id, kind, x, y, width, height, rotation, z: row.z, payload } as CanvasElement;

@@ -1,5 +1,6 @@
 import { findMinimum } from './findMinimum';
 import {
+  addPoints,
   convertFromLocal,
   createFrame,
   getBounds,
@@ -10,7 +11,9 @@ import {
   getPolylineLength,
   ORIGIN,
   rotatePoint,
+  scalePoint,
   snapAngle,
+  subtractPoints,
   type Point,
 } from './geometry';
 import { resamplePoints } from './smoothing';
@@ -105,12 +108,18 @@ function fitRectangle(loop: readonly Point[]): Point[] {
   );
 }
 
+/** Drawn corners are round, so the extreme points are moved outwards until the areas are equal. */
 function fitTriangle(loop: readonly Point[]): Point[] {
   'worklet';
-  const { center } = getAreaMoments(loop);
+  const { area, center } = getAreaMoments(loop);
   const first = findMinimum(loop, point => -getDistance(point, center));
   const second = findMinimum(loop, point => -getDistance(point, first));
-  return [first, second, findMinimum(loop, point => -getDistanceToSegment(point, first, second))];
+  const third = findMinimum(loop, point => -getDistanceToSegment(point, first, second));
+  const inscribed = getAreaMoments([first, second, third]);
+  const factor = Math.sqrt(area / inscribed.area);
+  return [first, second, third].map(vertex =>
+    addPoints(center, scalePoint(subtractPoints(vertex, inscribed.center), factor)),
+  );
 }
 
 /** Returns the mean distance from `loop` to `outline`, or Infinity when they differ clearly. */

@@ -45,7 +45,7 @@ function getElementStyle(element: CanvasElement): Partial<ElementStyle> {
   }
 }
 
-function getCommonValue<Value>(values: readonly Value[]): Value | undefined {
+export function getCommonValue<Value>(values: readonly Value[]): Value | undefined {
   return values.every(value => value === values[0]) ? values[0] : undefined;
 }
 

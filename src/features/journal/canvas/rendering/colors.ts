@@ -9,7 +9,7 @@ export function isLightColor(color: string): boolean {
 
 /** Returns a translucent color on which `inkColor` stays legible above a photo or a map. */
 export function getBackingColor(inkColor: string): string {
-  return isLightColor(inkColor) ? `${canvasColors.nightSky[1]}B3` : `${canvasColors.paper}E6`;
+  return `${isLightColor(inkColor) ? canvasColors.nightSky[1] : canvasColors.paper}E6`;
 }
 
 export function getSelectionColor({ backgroundType }: Canvas): string {

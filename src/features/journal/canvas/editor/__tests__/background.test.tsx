@@ -70,7 +70,7 @@ test('a source whose photo fails to load does not become the background', async 
   await pressButton('Background');
 
   await selectOption(SOURCE.title);
-  await finishCapture('error');
+  await finishCapture('onError');
 
   expect(await screen.findByText(/^A photo on this page can’t be shown/)).toBeOnTheScreen();
   expect(findCanvas(database, CANVAS.id)?.backgroundType).toBe('none');

@@ -15,8 +15,7 @@ import {
   sizes,
   spacing,
 } from '../../../../../theme/tokens';
-import { getOnlyElement } from '../../model/selection';
-import { SIZE_NAMES } from '../../model/styles';
+import { getCommonValue, SIZE_NAMES } from '../../model/styles';
 import { pasteClipboard, useHasClipboardContent } from '../state/clipboard';
 import { useEditor, useEditorState, useIsSelectionLocked, type EditorState } from '../state/editor';
 import { applyColor, applySize, useActiveStyle } from '../state/styleCommands';
@@ -52,7 +51,9 @@ function StyleControls({ onOpenInks }: { onOpenInks(): void }): ReactNode {
   const styles = useStyles();
   const editor = useEditor();
   const style = useActiveStyle();
-  const subject = useEditorState(({ tool, selection }) => getOnlyElement(selection)?.kind ?? tool);
+  const subject = useEditorState(
+    ({ tool, selection }) => getCommonValue(selection.map(element => element.kind)) ?? tool,
+  );
   const backgroundInks = editor.canvas.backgroundType === 'nightSky' ? NIGHT_SKY_INKS : PAPER_INKS;
 
   return (

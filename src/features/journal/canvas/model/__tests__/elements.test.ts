@@ -41,6 +41,7 @@ test.each([
 
 test.each([
   ['an unknown kind', { kind: 'sticker' }],
+  ['an enormous height', { height: 1e12 }],
   ['truncated JSON', { payload: '{"color":' }],
   ['a missing field', { payload: '{}' }],
   [
