@@ -39,7 +39,8 @@ export function SliderRow({
   return (
     <View
       accessible
-      role="slider"
+      // iOS derives no adjustable trait from `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
       aria-disabled={isDisabled}

@@ -55,7 +55,7 @@ function PagesSection(props: JournalScreenViewProps): ReactNode {
         <EmptyState
           illustration={<EmptyJournalPicture />}
           title="Start your journal"
-          message="Write, sketch and add photos in Moments. Draw arrows and stars in Shapes."
+          message="Sketch the day, add your photos, or chart the night sky."
         >
           <Button {...momentsButton} />
           <Button {...shapesButton} />

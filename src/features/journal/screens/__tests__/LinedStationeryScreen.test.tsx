@@ -27,12 +27,12 @@ function sendSliderEvent(
   eventName: 'onValueChange' | 'onSlidingComplete',
   value: number,
 ) {
-  const slider = within(screen.getByRole('slider', { name })).UNSAFE_getByType(Slider);
+  const slider = within(screen.getByRole('adjustable', { name })).UNSAFE_getByType(Slider);
   return runAndFlush(() => slider.props[eventName](value));
 }
 
 function adjustSlider(name: string, actionName: 'increment' | 'decrement') {
-  const slider = screen.getByRole('slider', { name });
+  const slider = screen.getByRole('adjustable', { name });
   return runAndFlush(() =>
     fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }),
   );
