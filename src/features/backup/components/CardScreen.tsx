@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../../components/common/Screen';
 import { TopBar } from '../../../components/common/TopBar';
 import { Banner } from '../../../components/ui/Banner';
@@ -16,10 +17,13 @@ interface CardScreenProps extends ComponentProps<typeof TopBar> {
 
 /** The frame that the backup screens share. */
 export function CardScreen({ failure, footer, children, ...topBar }: CardScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
+
   return (
-    <Screen background="page">
+    <Screen background="page" edges={footer ? ['top', 'bottom'] : ['top']}>
       <TopBar {...topBar} />
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>{children}</ScrollView>
       {footer ? (
         <View style={styles.footer}>
           {failure?.message ? (

@@ -36,7 +36,7 @@ export function RestoreOfferTask(): null {
     const isAccepted = await confirm({
       type: 'info',
       title: 'Restore your trips?',
-      message: `Your backup has ${formatCount(tripCount, 'trip')} that this phone doesn’t. You can also restore later, from Backup in Settings.`,
+      message: `Your backup has ${formatCount(tripCount, 'trip')} that this phone doesn’t. You can also restore later, from Cloud backup in Settings.`,
       confirmLabel: 'Restore',
       cancelLabel: 'Not now',
     });

@@ -46,7 +46,7 @@ export function BackupScreenView(props: BackupScreenViewProps): ReactNode {
   };
 
   return (
-    <CardScreen title="Backup" onBack={props.onBack}>
+    <CardScreen title="Cloud backup" onBack={props.onBack}>
       <BackupStatusCard
         status={status}
         mediaProgress={getMediaProgress(trips)}

@@ -13,7 +13,7 @@ const importedProps = {
 const meta = {
   title: 'Backup/Import',
   component: TripImportScreenView,
-  args: { progress: null, failureMessage: null, ...createCallbacks('onClose', 'onChooseFile') },
+  args: { state: { status: 'idle' }, ...createCallbacks('onClose', 'onPickFile') },
 } satisfies Meta<typeof TripImportScreenView>;
 
 export default meta;
@@ -21,9 +21,9 @@ type Story = StoryObj<typeof meta>;
 
 export const Start: Story = {};
 
-export const Importing: Story = { args: { progress: 0.35 } };
+export const Importing: Story = { args: { state: { status: 'reading', fraction: 0.35 } } };
 
-export const Refused: Story = { args: { failureMessage: new ArchiveError('newer').message } };
+export const Refused: Story = { args: { state: { status: 'failed', message: new ArchiveError('newer').message } } };
 
 export const Imported: Story = {
   render: () => <ImportedTripView {...importedProps} exceededLimit={null} />,

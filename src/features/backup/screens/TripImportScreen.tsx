@@ -3,6 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { TRIP_TABLES } from '../../../database/tripTables';
 import { refreshQueries } from '../../../hooks/queryClient';
+import type { FileImportState } from '../../../hooks/useFileImport';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { useEntitlement, useIsTripReadOnly } from '../../subscription/hooks/useEntitlement';
@@ -47,6 +48,13 @@ function ImportedTrip({ navigation, tripId }: ImportedTripProps): ReactNode {
   );
 }
 
+function getImportState(progress: number | null, failureMessage: string | null): FileImportState<never> {
+  if (progress !== null) {
+    return { status: 'reading', fraction: progress };
+  }
+  return failureMessage === null ? { status: 'idle' } : { status: 'failed', message: `${failureMessage} Nothing was changed.` };
+}
+
 export function TripImportScreen({ navigation }: RootScreenProps<'TripImport'>): ReactNode {
   const context = useBackupContext();
   const { documentPicker } = useServices();
@@ -55,7 +63,7 @@ export function TripImportScreen({ navigation }: RootScreenProps<'TripImport'>):
   const [progress, setProgress] = useState<number | null>(null);
 
   const {
-    mutate: chooseFile,
+    mutate: pickFile,
     data: importedTripId,
     error,
   } = useMutation({
@@ -74,7 +82,7 @@ export function TripImportScreen({ navigation }: RootScreenProps<'TripImport'>):
   const failureMessage = useFailureMessage(
     error,
     'importTripFile',
-    'The file couldn’t be read. Check that this phone has free space, then try again.',
+    'Check that this phone has free space, then try again.',
   );
   usePreventRemove(progress !== null, () => {});
 
@@ -83,10 +91,9 @@ export function TripImportScreen({ navigation }: RootScreenProps<'TripImport'>):
   }
   return (
     <TripImportScreenView
-      progress={progress}
-      failureMessage={failureMessage}
+      state={getImportState(progress, failureMessage)}
       onClose={() => navigation.goBack()}
-      onChooseFile={chooseFile}
+      onPickFile={pickFile}
     />
   );
 }

@@ -1,13 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { ProgressDialog } from '../../../components/modals/ProgressDialog';
+import { FileImportLayout, type FilePromptContent } from '../../../components/common/FileImportLayout';
 import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { IconTile } from '../../../components/ui/IconTile';
+import type { FileImportState } from '../../../hooks/useFileImport';
 import { ReadOnlyBanner } from '../../subscription/components/ReadOnlyBanner';
 import type { CountedLimit } from '../../subscription/utils/limits';
 import { CardScreen } from '../components/CardScreen';
@@ -15,50 +13,27 @@ import { FactRow } from '../components/FactRow';
 import { RowGroup } from '../components/RowGroup';
 import { TripContentsCard, type TripContents } from '../components/TripContentsCard';
 
+const TITLE = 'Import trip';
+
+const PROMPT: FilePromptContent = {
+  icon: FolderArchive,
+  title: 'Open a trip file',
+  message: 'Choose a zip file made with Export trip. Its plan, journal and photos all come with it.',
+  tips: [
+    { icon: Copy, title: 'Already have the trip?', message: 'You can keep both copies or replace yours.' },
+    { icon: ShieldCheck, title: 'Nothing is dropped', message: 'On Free, anything past the limits comes in read-only.' },
+  ],
+};
+
 interface TripImportScreenViewProps {
-  /** From 0 to 1 while the file is read, otherwise null. */
-  progress: number | null;
-  failureMessage: string | null;
+  state: FileImportState<never>;
   onClose(): void;
-  onChooseFile(): void;
+  onPickFile(): void;
 }
 
+/** A trip file has no preview: `ImportedTripView` follows it. */
 export function TripImportScreenView(props: TripImportScreenViewProps): ReactNode {
-  const { progress, failureMessage, onClose, onChooseFile } = props;
-  return (
-    <CardScreen
-      title="Import trip"
-      leading="close"
-      onBack={onClose}
-      failure={{ title: 'Nothing was imported or changed', message: failureMessage }}
-      footer={<Button icon={FolderOpen} label="Choose file" onPress={onChooseFile} />}
-    >
-      <EmptyState
-        illustration={<IconTile icon={FolderArchive} size={64} />}
-        title="Open a trip file"
-        message="Choose a zip file made with Export trip. Its plan, journal and photos all come with it."
-      />
-      <RowGroup>
-        <FactRow
-          icon={Copy}
-          title="Already have the trip?"
-          message="You can keep both copies or replace yours."
-        />
-        <FactRow
-          icon={ShieldCheck}
-          title="Nothing is dropped"
-          message="On Free, anything past the limits comes in read-only."
-        />
-      </RowGroup>
-      {progress !== null && (
-        <ProgressDialog
-          title="Unpacking your trip"
-          message="Keep Ridgenote open."
-          fraction={progress}
-        />
-      )}
-    </CardScreen>
-  );
+  return <FileImportLayout {...props} title={TITLE} prompt={PROMPT} renderPreview={() => null} />;
 }
 
 interface ImportedTripViewProps extends TripContents {
@@ -73,7 +48,7 @@ export function ImportedTripView(props: ImportedTripViewProps): ReactNode {
   const { trip, counts, exceededLimit, onClose, onOpenTrip, onUpgrade } = props;
   return (
     <CardScreen
-      title="Import trip"
+      title={TITLE}
       leading="close"
       onBack={onClose}
       footer={
