@@ -1,0 +1,71 @@
+import type { AxiosRequestConfig } from 'axios';
+import { createHash } from 'node:crypto';
+import { NOW } from '../../fixtures/records';
+import type { TestServices } from '../createTestServices';
+
+export const ACCOUNT_ID = 'account';
+
+type Reply = [status: number, body?: unknown];
+
+export function buildErrorReply(status: number, code: string): Reply {
+  return [status, { error: { code } }];
+}
+
+function getEtag(bytes: Uint8Array) {
+  return createHash('sha256').update(bytes).digest('hex');
+}
+
+function listObjects(objects: Map<string, Uint8Array>): Reply {
+  const updatedAt = new Date(NOW).toISOString();
+  const listing = [...objects].map(([key, bytes]) => ({ key, sizeBytes: bytes.length, etag: getEtag(bytes), updatedAt }));
+  return [200, { objects: listing, quotaBytes: 10 * 1024 ** 3 }];
+}
+
+function putObject(objects: Map<string, Uint8Array>, key: string, request: AxiosRequestConfig): Reply {
+  const { 'If-Match': ifMatch, 'If-None-Match': ifNoneMatch } = request.headers;
+  const storedEtag = objects.has(key) ? `"${getEtag(objects.get(key))}"` : null;
+  if ((ifMatch && ifMatch !== storedEtag) || (ifNoneMatch && storedEtag)) {
+    return buildErrorReply(412, 'precondition_failed');
+  }
+  objects.set(key, new Uint8Array(request.data));
+  return [200, { etag: getEtag(objects.get(key)) }];
+}
+
+/** The `/media` routes in memory. A token is its account's id. `e2e/` runs on the real server. */
+export function createMediaServer() {
+  const objectsByAccountId: Record<string, Map<string, Uint8Array>> = {};
+
+  function getObjects(accountId = ACCOUNT_ID) {
+    return (objectsByAccountId[accountId] ??= new Map());
+  }
+
+  function handleRequest(request: AxiosRequestConfig): Reply {
+    const objects = getObjects(request.headers.Authorization.replace('Bearer ', ''));
+    const key = request.url.slice('/media/'.length);
+    if (key === '') {
+      return listObjects(objects);
+    }
+    if (request.method === 'put') {
+      return putObject(objects, key, request);
+    }
+    if (request.method === 'delete') {
+      objects.delete(key);
+      return [204];
+    }
+    return objects.has(key) ? [200, objects.get(key).buffer] : buildErrorReply(404, 'not_found');
+  }
+
+  const server = {
+    getObjects,
+    /** Runs before each request. A reply that it returns replaces the server's. */
+    interceptRequest: (_request: AxiosRequestConfig): Reply | void | Promise<Reply | void> => {},
+    connectPhone({ backend }: TestServices) {
+      backend
+        .onAny(/^\/media/)
+        .reply(async request => (await server.interceptRequest(request)) || handleRequest(request));
+    },
+  };
+  return server;
+}
+
+export type MediaServer = ReturnType<typeof createMediaServer>;
