@@ -28,6 +28,6 @@ export function FactRow({ icon, tone = 'neutral', title, message }: FactRowProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1, gap: spacing.xxs },
 });

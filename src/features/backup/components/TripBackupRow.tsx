@@ -83,7 +83,7 @@ export function TripBackupRow({ trip, onReview }: TripBackupRowProps): ReactNode
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   cover: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

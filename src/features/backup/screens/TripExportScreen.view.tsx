@@ -4,9 +4,9 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { ProgressDialog } from '../../../components/modals/ProgressDialog';
 import { Button } from '../../../components/ui/Button';
+import { RowGroup } from '../../../components/ui/RowGroup';
 import { CardScreen } from '../components/CardScreen';
 import { FactRow } from '../components/FactRow';
-import { RowGroup } from '../components/RowGroup';
 import { TripContentsCard, type TripContents } from '../components/TripContentsCard';
 
 interface TripExportScreenViewProps extends TripContents {

@@ -5,12 +5,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { FileImportLayout, type FilePromptContent } from '../../../components/common/FileImportLayout';
 import { Button } from '../../../components/ui/Button';
+import { RowGroup } from '../../../components/ui/RowGroup';
 import type { FileImportState } from '../../../hooks/useFileImport';
 import { ReadOnlyBanner } from '../../subscription/components/ReadOnlyBanner';
 import type { CountedLimit } from '../../subscription/utils/limits';
 import { CardScreen } from '../components/CardScreen';
 import { FactRow } from '../components/FactRow';
-import { RowGroup } from '../components/RowGroup';
 import { TripContentsCard, type TripContents } from '../components/TripContentsCard';
 
 const TITLE = 'Import trip';
