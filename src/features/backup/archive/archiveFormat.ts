@@ -4,6 +4,7 @@ import { GEAR_CATEGORIES } from '../../../database/schema/gearItems';
 import { mediaAssets } from '../../../database/schema/mediaAssets';
 import { todoItems } from '../../../database/schema/todoItems';
 import { COVER_NAMES } from '../../../database/schema/trips';
+import { tripFormSchema } from '../../trips/utils/tripForm';
 
 // docs/backup-format.md describes these documents.
 
@@ -24,7 +25,7 @@ const tripSchema = z
   .object({
     id: pathIdSchema,
     userId: idSchema.nullable(),
-    name: z.string().min(1),
+    name: tripFormSchema.shape.name,
     startDate: dateSchema,
     endDate: dateSchema,
     notes: z.string(),

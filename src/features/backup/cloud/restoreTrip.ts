@@ -135,12 +135,12 @@ export async function restoreTrip(
 ): Promise<number> {
   const { database, files } = context;
   const [onDownloadProgress, onImportProgress] = splitProgress(onProgress, DOWNLOAD_PROGRESS_SHARE);
+  const archive = await openRemoteArchive(context, api, tripId);
   // The queued deletion of this trip must not run during the download.
   if (!findTrip(database, tripId)) {
     deleteTripBackup(database, tripId);
   }
 
-  const archive = await openRemoteArchive(context, api, tripId);
   await downloadEntries(files, api, archive, onDownloadProgress);
   const missingNames = await copyLocalImages(files, archive);
   await importArchive(context, {

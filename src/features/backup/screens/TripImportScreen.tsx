@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+import { showToast } from '../../../components/common/toasts';
 import { TRIP_TABLES } from '../../../database/tripTables';
 import { refreshQueries } from '../../../hooks/queryClient';
 import type { FileImportState } from '../../../hooks/useFileImport';
@@ -84,7 +85,7 @@ export function TripImportScreen({ navigation }: RootScreenProps<'TripImport'>):
     'importTripFile',
     'Check that this phone has free space, then try again.',
   );
-  usePreventRemove(progress !== null, () => {});
+  usePreventRemove(progress !== null, () => showToast({ type: 'info', message: 'Wait for the import to finish.' }));
 
   if (importedTripId) {
     return <ImportedTrip navigation={navigation} tripId={importedTripId} />;
