@@ -23,7 +23,9 @@ function readContent(page: Page) {
           .map(({ thumbnail_path, thumbnail_revision, ...row }) => row),
       ]),
     );
-    const paths = [...rows.media_assets, ...rows.canvases].flatMap(row => row.local_path ?? row.background_path ?? []);
+    const paths = [...rows.media_assets, ...rows.canvases].flatMap(
+      row => row.local_path ?? row.background_path ?? [],
+    );
     const imageHashes = [];
     for (const path of paths) {
       const bytes = await files.readBytes(files.getDocumentPath(path));
@@ -38,6 +40,26 @@ function countStoredFiles({ mediaDirectory }: TestBackend) {
   return entries.filter(entry => entry.isFile()).length;
 }
 
+function loadSampleTripWithTrack(page: Page) {
+  return page.evaluate(async () => {
+    const { loadSampleTrip, loadSeed, services } = window.preview;
+    await loadSampleTrip();
+    const [{ id: tripId }] = services.openDatabase().all<{ id: string }>('SELECT id FROM trips');
+    await loadSeed({
+      tracks: [
+        {
+          tripId,
+          name: 'Loop',
+          points: [
+            [46.75, -121.81, 841.5],
+            [46.94, -121.86, null],
+          ],
+        },
+      ],
+    });
+  });
+}
+
 async function resetApp(app: PreviewDriver, page: Page) {
   await page.evaluate(() => window.preview.disableStorage());
   await app.openApp();
@@ -47,7 +69,7 @@ async function resetApp(app: PreviewDriver, page: Page) {
 async function backUpSampleTrip(app: PreviewDriver, page: Page, backend: TestBackend) {
   await backend.setEntitlement(EMAIL, 'plus');
   await app.openApp({ entitlement: 'plus' });
-  await page.evaluate(() => window.preview.loadSampleTrip());
+  await loadSampleTripWithTrack(page);
   await app.tapButton('Settings');
   await app.tapButton('Sign in');
   await signIn(app, page, backend, EMAIL);
@@ -55,7 +77,11 @@ async function backUpSampleTrip(app: PreviewDriver, page: Page, backend: TestBac
   await page.getByText('Everything is backed up').waitFor();
 }
 
-test('a cloud backup restores equal records and image bytes on a new phone', async ({ app, page, backend }) => {
+test('a cloud backup restores equal records and image bytes on a new phone', async ({
+  app,
+  page,
+  backend,
+}) => {
   await backUpSampleTrip(app, page, backend);
   const expectedContent = await readContent(page);
   await resetApp(app, page);
@@ -75,12 +101,15 @@ test('a cloud backup restores equal records and image bytes on a new phone', asy
 
 test('a trip file restores equal records and image bytes on a new phone', async ({ app, page }) => {
   await app.openApp({});
-  await page.evaluate(() => window.preview.loadSampleTrip());
+  await loadSampleTripWithTrack(page);
   const expectedContent = await readContent(page);
   await app.openTrip('Gear');
   await app.tapButton('Trip menu');
   await app.tapButton('Export trip');
-  const [download] = await Promise.all([page.waitForEvent('download'), app.tapButton('Share trip file')]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.tapButton('Share trip file'),
+  ]);
   const zip = readFileSync(await download.path());
   await resetApp(app, page);
 
@@ -106,7 +135,11 @@ test('deleting a trip removes its files from the server', async ({ app, page, ba
   await expect.poll(() => countStoredFiles(backend)).toBe(0);
 });
 
-test('deleting the account leaves no file on the server and every photo on the phone', async ({ app, page, backend }) => {
+test('deleting the account leaves no file on the server and every photo on the phone', async ({
+  app,
+  page,
+  backend,
+}) => {
   await backUpSampleTrip(app, page, backend);
   const { imageHashes } = await readContent(page);
   await app.tapButton('Back');

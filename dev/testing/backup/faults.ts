@@ -7,11 +7,26 @@ import type { TestServices } from '../createTestServices';
  */
 export type Fault = 'lostRequest' | 'lostResponse' | 'fileFailure' | 'databaseFailure' | 'appStop';
 
-type RunWithFault = (phone: TestServices, action: (faultyPhone: TestServices) => Promise<unknown>) => Promise<void>;
+type RunWithFault = (
+  phone: TestServices,
+  action: (faultyPhone: TestServices) => Promise<unknown>,
+) => Promise<void>;
 
-const NETWORK_STEPS = { httpClient: ['get', 'delete'], fileTransfer: ['uploadFile', 'downloadFile'] };
+const NETWORK_STEPS = {
+  httpClient: ['get', 'delete'],
+  fileTransfer: ['uploadFile', 'downloadFile'],
+};
 const FILE_STEPS = {
-  files: ['exists', 'getSize', 'listDirectory', 'readText', 'writeText', 'copyFile', 'moveFile', 'remove'],
+  files: [
+    'exists',
+    'getSize',
+    'listDirectory',
+    'readText',
+    'writeText',
+    'copyFile',
+    'moveFile',
+    'remove',
+  ],
   zipArchives: ['createZip', 'listEntries', 'extractZip'],
 };
 
@@ -24,7 +39,11 @@ const STEPS: Record<Fault, Record<string, string[]>> = {
   appStop: { ...FILE_STEPS, ...NETWORK_STEPS },
 };
 
-function interceptSteps(phone: TestServices, fault: Fault, intercept: (runStep: () => unknown) => unknown) {
+function interceptSteps(
+  phone: TestServices,
+  fault: Fault,
+  intercept: (runStep: () => unknown) => unknown,
+) {
   const faultyPhone = { ...phone };
   for (const [serviceName, methodNames] of Object.entries(STEPS[fault])) {
     const service = phone[serviceName];
@@ -56,7 +75,10 @@ function injectFault(fault: Fault, runStep: () => unknown, onStop: () => void) {
  * Runs `scenario` once for each step of the action that it passes to `runWithFault`, with `fault`
  * injected at that step. The action's own rejection is ignored.
  */
-export async function repeatForEachStep(fault: Fault, scenario: (runWithFault: RunWithFault) => Promise<void>) {
+export async function repeatForEachStep(
+  fault: Fault,
+  scenario: (runWithFault: RunWithFault) => Promise<void>,
+) {
   let faultIndex = 0;
   let stepCount = 0;
 

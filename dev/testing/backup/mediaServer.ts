@@ -11,24 +11,33 @@ export function buildErrorReply(status: number, code: string): Reply {
   return [status, { error: { code } }];
 }
 
-function getEtag(bytes: Uint8Array) {
+export function getSha256(bytes: Uint8Array) {
   return createHash('sha256').update(bytes).digest('hex');
 }
 
 function listObjects(objects: Map<string, Uint8Array>): Reply {
   const updatedAt = new Date(NOW).toISOString();
-  const listing = [...objects].map(([key, bytes]) => ({ key, sizeBytes: bytes.length, etag: getEtag(bytes), updatedAt }));
+  const listing = [...objects].map(([key, bytes]) => ({
+    key,
+    sizeBytes: bytes.length,
+    etag: getSha256(bytes),
+    updatedAt,
+  }));
   return [200, { objects: listing, quotaBytes: 10 * 1024 ** 3 }];
 }
 
-function putObject(objects: Map<string, Uint8Array>, key: string, request: AxiosRequestConfig): Reply {
+function putObject(
+  objects: Map<string, Uint8Array>,
+  key: string,
+  request: AxiosRequestConfig,
+): Reply {
   const { 'If-Match': ifMatch, 'If-None-Match': ifNoneMatch } = request.headers;
-  const storedEtag = objects.has(key) ? `"${getEtag(objects.get(key))}"` : null;
+  const storedEtag = objects.has(key) ? `"${getSha256(objects.get(key))}"` : null;
   if ((ifMatch && ifMatch !== storedEtag) || (ifNoneMatch && storedEtag)) {
     return buildErrorReply(412, 'precondition_failed');
   }
   objects.set(key, new Uint8Array(request.data));
-  return [200, { etag: getEtag(objects.get(key)) }];
+  return [200, { etag: getSha256(objects.get(key)) }];
 }
 
 /** The `/media` routes in memory. A token is its account's id. `e2e/` runs on the real server. */

@@ -12,7 +12,7 @@ import { buildElementRow, insertCompleteTrip } from '../../fixtures/completeTrip
 import { TRIP_ID } from '../../fixtures/records';
 import { applySeed, type Seed } from '../../fixtures/seed';
 import { createTestServices, type TestServices } from '../createTestServices';
-import { ACCOUNT_ID, createMediaServer, type MediaServer } from './mediaServer';
+import { ACCOUNT_ID, createMediaServer, getSha256, type MediaServer } from './mediaServer';
 
 export async function signInPhone(phone: TestServices, accountId: string) {
   applySeed(phone, { user: { accountId, email: `${accountId}@example.com` } });
@@ -48,7 +48,9 @@ export function backUpPhone(phone: TestServices, signal = new AbortController().
 
 export function restorePhone(phone: TestServices, mode: ImportMode = 'replace') {
   const options = { accountId: ACCOUNT_ID, tripId: TRIP_ID, mode, onProgress: () => {} };
-  return runWithMediaApi(phone, new AbortController().signal, api => restoreTrip(phone, api, options));
+  return runWithMediaApi(phone, new AbortController().signal, api =>
+    restoreTrip(phone, api, options),
+  );
 }
 
 export function drawElement(phone: TestServices) {
@@ -60,7 +62,7 @@ export async function deletePhoto({ database, files }: TestServices, mediaId = '
   await files.remove(files.getDocumentPath(asset.localPath));
 }
 
-/** Returns the rows and file bytes that an archive must preserve, without the upload state. */
+/** Returns the rows and file hashes that an archive must preserve, without the upload state. */
 export function readContent({ database, files }: TestServices) {
   const tables = TRIP_TABLES.filter(table => table !== groupMembers).map(table => {
     // An archive preserves the insertion order within a canvas, not across canvases.
@@ -70,7 +72,7 @@ export function readContent({ database, files }: TestServices) {
   });
   const storedFiles = [...files.entries]
     .filter(([path]) => path.startsWith(files.getDocumentPath('')))
-    .map(([path, { bytes }]) => [path, Buffer.from(bytes).toString('base64')]);
+    .map(([path, { bytes }]) => [path, getSha256(bytes)]);
   return { rows: Object.fromEntries(tables), files: Object.fromEntries(storedFiles) };
 }
 
@@ -82,7 +84,11 @@ export async function readRestoredContent(server: MediaServer) {
 }
 
 export function listUploadStates({ database }: TestServices) {
-  return database.select().from(mediaAssets).all().map(asset => asset.uploadState);
+  return database
+    .select()
+    .from(mediaAssets)
+    .all()
+    .map(asset => asset.uploadState);
 }
 
 /** Returns the last path segment of each PUT request. */

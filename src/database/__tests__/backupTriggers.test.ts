@@ -1,6 +1,14 @@
 import { getTableColumns, getTableName, sql } from 'drizzle-orm';
 import { buildElementRow } from '../../../dev/fixtures/completeTrip';
-import { buildCanvas, buildGearItem, buildMediaAsset, buildTodoItem, buildTrip, buildWaypoint, TRIP_ID } from '../../../dev/fixtures/records';
+import {
+  buildCanvas,
+  buildGearItem,
+  buildMediaAsset,
+  buildTodoItem,
+  buildTrip,
+  buildWaypoint,
+  TRIP_ID,
+} from '../../../dev/fixtures/records';
 import { applySeed } from '../../../dev/fixtures/seed';
 import { createMediaServer } from '../../../dev/testing/backup/mediaServer';
 import { backUpPhone, createBackedUpPhone, createPhone } from '../../../dev/testing/backup/phones';
@@ -14,23 +22,37 @@ import { TRIP_TABLES } from '../tripTables';
 // create them again; one that adds a column may have to add it to an `UPDATE OF` list.
 
 const KEY_COLUMNS = ['id', 'trip_id'];
-const LOCAL_COLUMNS = ['user_id', 'local_path', 'remote_key', 'upload_state', 'thumbnail_path', 'thumbnail_revision'];
+const LOCAL_COLUMNS = [
+  'user_id',
+  'local_path',
+  'remote_key',
+  'upload_state',
+  'thumbnail_path',
+  'thumbnail_revision',
+];
 
 const tables = TRIP_TABLES.filter(table => table !== groupMembers);
 const childTableNames = tables.map(getTableName).filter(name => name !== 'trips');
 const columnCases = tables.flatMap(table =>
   Object.values(getTableColumns(table))
     .filter(({ name }) => !KEY_COLUMNS.includes(name))
-    .map(({ name }) => [getTableName(table), name, LOCAL_COLUMNS.includes(name) ? 'uploaded' : 'changed']),
+    .map(({ name }) => [
+      getTableName(table),
+      name,
+      LOCAL_COLUMNS.includes(name) ? 'uploaded' : 'changed',
+    ]),
 );
 
-test.each(columnCases)('updating %s.%s leaves the backup %s', async (table, column, expectedState) => {
-  const { database } = await createBackedUpPhone(createMediaServer());
+test.each(columnCases)(
+  'updating %s.%s leaves the backup %s',
+  async (table, column, expectedState) => {
+    const { database } = await createBackedUpPhone(createMediaServer());
 
-  database.run(sql.raw(`UPDATE ${table} SET "${column}" = "${column}"`));
+    database.run(sql.raw(`UPDATE ${table} SET "${column}" = "${column}"`));
 
-  expect(findTripBackup(database, TRIP_ID).documentState).toBe(expectedState);
-});
+    expect(findTripBackup(database, TRIP_ID).documentState).toBe(expectedState);
+  },
+);
 
 test.each(childTableNames)('deleting from %s marks the backup as changed', async table => {
   const { database } = await createBackedUpPhone(createMediaServer());
@@ -53,7 +75,10 @@ test.each(
     canvasElements: buildElementRow(),
   }),
 )('inserting into %s marks the backup as changed', async (table, row) => {
-  const phone = await createPhone(createMediaServer(), { trips: [buildTrip()], canvases: [buildCanvas({ id: 'moments' })] });
+  const phone = await createPhone(createMediaServer(), {
+    trips: [buildTrip()],
+    canvases: [buildCanvas({ id: 'moments' })],
+  });
   await backUpPhone(phone);
 
   applySeed(phone, { [table]: [row] });

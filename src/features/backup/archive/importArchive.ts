@@ -1,7 +1,6 @@
 import type { Database } from '../../../database/database';
-import { listCanvases } from '../../../database/repositories/canvases';
-import { listMediaAssets } from '../../../database/repositories/mediaAssets';
 import { dequeueDeletions } from '../../../database/repositories/remoteDeletions';
+import { listStoredPaths } from '../../../database/repositories/storedPaths';
 import { findTripBackup } from '../../../database/repositories/tripBackups';
 import {
   clearStagedElements,
@@ -64,15 +63,6 @@ async function stageCanvases(
   }
 }
 
-/** Returns the absolute path of every file that the trip's rows refer to. */
-function getStoredPaths({ database, files }: ArchiveContext, tripId: string): Set<string> {
-  const mediaPaths = listMediaAssets(database, tripId).map(asset => asset.localPath);
-  const canvasPaths = listCanvases(database, tripId)
-    .flatMap(canvas => [canvas.backgroundPath, canvas.thumbnailPath])
-    .filter(path => path !== null);
-  return new Set([...mediaPaths, ...canvasPaths].map(files.getDocumentPath));
-}
-
 /** A name that is too long for the suffix stays as it is. */
 function getCopyName(name: string): string {
   return tripFormSchema.shape.name.safeParse(`${name} (copy)`).data ?? name;
@@ -108,7 +98,7 @@ export async function importArchive(
   const { directory, document, mode } = options;
   const mapId = mode === 'keepBoth' ? createIdMapper(createId) : keepId;
   const tripId = mapId(document.trip.id);
-  const previousPaths = getStoredPaths(context, tripId);
+  const previousPaths = new Set(listStoredPaths(database, tripId).map(files.getDocumentPath));
   const unusedPaths = new Set(previousPaths);
   const addedPaths: string[] = [];
 

@@ -16,9 +16,23 @@ const meta = {
   component: TripsScreenView,
   args: {
     banners: <BackupBanner />,
-    trips: [{ ...buildTrip(), coverPath: null, unpackedGearCount: 5, openTodoCount: 14, nextWaypointName: 'Mowich Lake' }],
+    trips: [
+      {
+        ...buildTrip(),
+        coverPath: null,
+        unpackedGearCount: 5,
+        openTodoCount: 14,
+        nextWaypointName: 'Mowich Lake',
+      },
+    ],
     today: TODAY,
-    ...createCallbacks('onCreateTrip', 'onImportTrip', 'onOpenTrip', 'onDeleteTrip', 'onOpenSettings'),
+    ...createCallbacks(
+      'onCreateTrip',
+      'onImportTrip',
+      'onOpenTrip',
+      'onDeleteTrip',
+      'onOpenSettings',
+    ),
   },
 } satisfies Meta<typeof TripsScreenView>;
 
@@ -27,7 +41,11 @@ type Story = StoryObj<typeof meta>;
 
 function buildStory(writeState: (database: Database) => void): Story {
   const decorator = withPreparation(async services => {
-    applySeed(services, { entitlement: 'plus', user: { accountId: ACCOUNT_ID }, trips: [buildTrip()] });
+    applySeed(services, {
+      entitlement: 'plus',
+      user: { accountId: ACCOUNT_ID },
+      trips: [buildTrip()],
+    });
     writeState(services.openDatabase());
   });
   return { decorators: [decorator] };
@@ -35,9 +53,13 @@ function buildStory(writeState: (database: Database) => void): Story {
 
 export const SessionExpired = buildStory(markSessionExpired);
 
-export const PlusRequired = buildStory(database => updateAccountBackup(database, ACCOUNT_ID, { failure: 'plusRequired' }));
+export const PlusRequired = buildStory(database =>
+  updateAccountBackup(database, ACCOUNT_ID, { failure: 'plusRequired' }),
+);
 
-export const QuotaExceeded = buildStory(database => updateAccountBackup(database, ACCOUNT_ID, { failure: 'quotaExceeded' }));
+export const QuotaExceeded = buildStory(database =>
+  updateAccountBackup(database, ACCOUNT_ID, { failure: 'quotaExceeded' }),
+);
 
 export const Conflict = buildStory(database => {
   attachTrip(database, TRIP_ID, ACCOUNT_ID);

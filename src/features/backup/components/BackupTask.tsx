@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { BACKUP_STATE_TABLES } from '../../../database/repositories/backup';
 import { findNextDeletion } from '../../../database/repositories/remoteDeletions';
+import { getUser } from '../../../database/repositories/users';
 import { mediaAssets } from '../../../database/schema/mediaAssets';
 import { tripBackups } from '../../../database/schema/tripBackups';
 import { users } from '../../../database/schema/users';
@@ -34,7 +35,10 @@ function BackupRunner({ accountId, hasPlus }: BackupAccount): null {
       try {
         return await runBackup(context, { ...account, signal, onStateChange });
       } finally {
-        await refreshQueries(queryClient, [...BACKUP_STATE_TABLES, users]);
+        await onStateChange();
+        if (getUser(context.database).isSessionExpired) {
+          await refreshQueries(queryClient, [users]);
+        }
         // After an abort, `isRunning` describes the next run.
         if (!signal.aborted) {
           useBackupStore.setState({ isRunning: false });

@@ -23,7 +23,9 @@ export function CardScreen({ failure, footer, children, ...topBar }: CardScreenP
   return (
     <Screen background="page" edges={footer ? ['top', 'bottom'] : ['top']}>
       <TopBar {...topBar} />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>{children}</ScrollView>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        {children}
+      </ScrollView>
       {footer ? (
         <View style={styles.footer}>
           {failure?.message ? (

@@ -23,7 +23,9 @@ export const Start: Story = {};
 
 export const Importing: Story = { args: { state: { status: 'reading', fraction: 0.35 } } };
 
-export const Refused: Story = { args: { state: { status: 'failed', message: new ArchiveError('newer').message } } };
+export const Refused: Story = {
+  args: { state: { status: 'failed', message: new ArchiveError('newer').message } },
+};
 
 export const Imported: Story = {
   render: () => <ImportedTripView {...importedProps} exceededLimit={null} />,

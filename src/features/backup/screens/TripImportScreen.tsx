@@ -49,11 +49,16 @@ function ImportedTrip({ navigation, tripId }: ImportedTripProps): ReactNode {
   );
 }
 
-function getImportState(progress: number | null, failureMessage: string | null): FileImportState<never> {
+function getImportState(
+  progress: number | null,
+  failureMessage: string | null,
+): FileImportState<never> {
   if (progress !== null) {
     return { status: 'reading', fraction: progress };
   }
-  return failureMessage === null ? { status: 'idle' } : { status: 'failed', message: `${failureMessage} Nothing was changed.` };
+  return failureMessage === null
+    ? { status: 'idle' }
+    : { status: 'failed', message: `${failureMessage} Nothing was changed.` };
 }
 
 export function TripImportScreen({ navigation }: RootScreenProps<'TripImport'>): ReactNode {
@@ -85,7 +90,9 @@ export function TripImportScreen({ navigation }: RootScreenProps<'TripImport'>):
     'importTripFile',
     'Check that this phone has free space, then try again.',
   );
-  usePreventRemove(progress !== null, () => showToast({ type: 'info', message: 'Wait for the import to finish.' }));
+  usePreventRemove(progress !== null, () =>
+    showToast({ type: 'info', message: 'Wait for the import to finish.' }),
+  );
 
   if (importedTripId) {
     return <ImportedTrip navigation={navigation} tripId={importedTripId} />;

@@ -3,7 +3,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { FileImportLayout, type FilePromptContent } from '../../../components/common/FileImportLayout';
+import {
+  FileImportLayout,
+  type FilePromptContent,
+} from '../../../components/common/FileImportLayout';
 import { Button } from '../../../components/ui/Button';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import type { FileImportState } from '../../../hooks/useFileImport';
@@ -18,10 +21,19 @@ const TITLE = 'Import trip';
 const PROMPT: FilePromptContent = {
   icon: FolderArchive,
   title: 'Open a trip file',
-  message: 'Choose a zip file made with Export trip. Its plan, journal and photos all come with it.',
+  message:
+    'Choose a zip file made with Export trip. Its plan, journal and photos all come with it.',
   tips: [
-    { icon: Copy, title: 'Already have the trip?', message: 'You can keep both copies or replace yours.' },
-    { icon: ShieldCheck, title: 'Nothing is dropped', message: 'On Free, anything past the limits comes in read-only.' },
+    {
+      icon: Copy,
+      title: 'Already have the trip?',
+      message: 'You can keep both copies or replace yours.',
+    },
+    {
+      icon: ShieldCheck,
+      title: 'Nothing is dropped',
+      message: 'On Free, anything past the limits comes in read-only.',
+    },
   ],
 };
 

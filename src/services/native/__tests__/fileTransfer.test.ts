@@ -25,14 +25,20 @@ test('uploads an unserialized { uri } body with its content type', async () => {
 
   await fileTransfer.uploadFile(request);
 
-  expect(backend.history.put).toMatchObject([{ data: { uri: 'file:///app%20data/photo.jpg' }, headers: request.headers }]);
+  expect(backend.history.put).toMatchObject([
+    { data: { uri: 'file:///app%20data/photo.jpg' }, headers: request.headers },
+  ]);
 });
 
 test('downloads from the address of the backend, with the headers', async () => {
   await fileTransfer.downloadFile(request);
 
   expect(downloadFile.mock.lastCall).toMatchObject([
-    { fromUrl: 'http://backend.test/media/photo.jpg', toFile: request.path, headers: request.headers },
+    {
+      fromUrl: 'http://backend.test/media/photo.jpg',
+      toFile: request.path,
+      headers: request.headers,
+    },
   ]);
 });
 
@@ -55,7 +61,9 @@ test('rejects with a network error when the library rejects', async () => {
 });
 
 test('rejects when iOS reports a resumable download and never settles', async () => {
-  downloadFile.mockImplementationOnce(({ resumable }) => ({ promise: new Promise(() => resumable()) }));
+  downloadFile.mockImplementationOnce(({ resumable }) => ({
+    promise: new Promise(() => resumable()),
+  }));
 
   await expect(fileTransfer.downloadFile(request)).rejects.toMatchObject({ code: 'ERR_NETWORK' });
 });
@@ -64,7 +72,9 @@ test('starts no download once the signal is aborted', async () => {
   const controller = new AbortController();
   controller.abort();
 
-  await expect(fileTransfer.downloadFile({ ...request, signal: controller.signal })).rejects.toMatchObject({ code: 'ERR_CANCELED' });
+  await expect(
+    fileTransfer.downloadFile({ ...request, signal: controller.signal }),
+  ).rejects.toMatchObject({ code: 'ERR_CANCELED' });
 
   expect(downloadFile).not.toHaveBeenCalled();
 });

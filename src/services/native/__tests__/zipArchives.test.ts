@@ -24,7 +24,9 @@ test('zips a list of files at the fastest level', async () => {
 
 test('reports the progress of an operation', async () => {
   const onProgress = jest.fn();
-  unzip.mockImplementationOnce(async filePath => listeners.forEach(listener => listener({ progress: 0.5, filePath })));
+  unzip.mockImplementationOnce(async filePath =>
+    listeners.forEach(listener => listener({ progress: 0.5, filePath })),
+  );
 
   await zipArchives.extractZip('/cache/trip.zip', '/cache/entries', onProgress);
 
@@ -34,13 +36,19 @@ test('reports the progress of an operation', async () => {
 test('removes the progress listener when an operation fails', async () => {
   unzip.mockRejectedValueOnce(new Error('invalid CRC'));
 
-  await expect(zipArchives.extractZip('/cache/trip.zip', '/cache/entries', () => {})).rejects.toThrow('invalid CRC');
+  await expect(
+    zipArchives.extractZip('/cache/trip.zip', '/cache/entries', () => {}),
+  ).rejects.toThrow('invalid CRC');
 
   expect(listeners.size).toBe(0);
 });
 
 test('lists each entry with its unpacked size', async () => {
-  listContents.mockResolvedValueOnce([{ path: 'trip.json', size: 900, compressedSize: 200, isDirectory: false, isEncrypted: false }]);
+  listContents.mockResolvedValueOnce([
+    { path: 'trip.json', size: 900, compressedSize: 200, isDirectory: false, isEncrypted: false },
+  ]);
 
-  expect(await zipArchives.listEntries('/cache/trip.zip')).toEqual([{ path: 'trip.json', sizeBytes: 900 }]);
+  expect(await zipArchives.listEntries('/cache/trip.zip')).toEqual([
+    { path: 'trip.json', sizeBytes: 900 },
+  ]);
 });

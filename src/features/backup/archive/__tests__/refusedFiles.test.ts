@@ -1,8 +1,20 @@
 import { strToU8, zipSync } from 'fflate';
-import { buildCanvas, buildGearItem, buildMediaAsset, buildTrip, buildWaypoint, TRIP_ID } from '../../../../../dev/fixtures/records';
+import {
+  buildCanvas,
+  buildGearItem,
+  buildMediaAsset,
+  buildTrip,
+  buildWaypoint,
+  TRIP_ID,
+} from '../../../../../dev/fixtures/records';
 import { buildElementRow } from '../../../../../dev/fixtures/completeTrip';
 import { createPhoneWithTrip, readContent } from '../../../../../dev/testing/backup/phones';
-import { editZip, exportZip, importZip, replaceEntryText } from '../../../../../dev/testing/backup/tripFiles';
+import {
+  editZip,
+  exportZip,
+  importZip,
+  replaceEntryText,
+} from '../../../../../dev/testing/backup/tripFiles';
 import { createTestServices } from '../../../../../dev/testing/createTestServices';
 import { BYTES_PER_MEGABYTE } from '../../../../utils/units';
 
@@ -40,29 +52,46 @@ test('refuses a file that is not a zip', () => expectRefusal(strToU8('<gpx/>'), 
 
 test('refuses a truncated zip', () => expectRefusal(zip.slice(0, zip.length / 2), 'unreadable'));
 
-test('refuses a zip without a trip document', () => expectRefusal(zipSync({ 'notes.txt': strToU8('Day 1') }), 'foreign'));
+test('refuses a zip without a trip document', () =>
+  expectRefusal(zipSync({ 'notes.txt': strToU8('Day 1') }), 'foreign'));
 
-test('refuses the trip.json of another app', () => expectRefusal(zipSync({ 'trip.json': strToU8('{"version":1}') }), 'foreign'));
+test('refuses the trip.json of another app', () =>
+  expectRefusal(zipSync({ 'trip.json': strToU8('{"version":1}') }), 'foreign'));
 
 test('refuses a newer version, whatever its fields', () =>
-  expectRefusal(addEntry('trip.json', strToU8('{"format":"ridgenote-trip","version":2}')), 'newer'));
+  expectRefusal(
+    addEntry('trip.json', strToU8('{"format":"ridgenote-trip","version":2}')),
+    'newer',
+  ));
 
-test.each(['../outside.jpg', 'a/../../outside.jpg', '/outside.jpg', '..\\outside.jpg', 'C:outside.jpg'])(
-  'refuses the entry path %s',
-  name => expectRefusal(addEntry(name), 'unsafePath'),
-);
+test.each([
+  '../outside.jpg',
+  'a/../../outside.jpg',
+  '/outside.jpg',
+  '..\\outside.jpg',
+  'C:outside.jpg',
+])('refuses the entry path %s', name => expectRefusal(addEntry(name), 'unsafePath'));
 
 test('refuses a document over 20 MB', () =>
-  expectRefusal(addEntry('canvas-moments.json', new Uint8Array(20 * BYTES_PER_MEGABYTE + 1)), 'documentTooLarge'));
+  expectRefusal(
+    addEntry('canvas-moments.json', new Uint8Array(20 * BYTES_PER_MEGABYTE + 1)),
+    'documentTooLarge',
+  ));
 
 test('refuses a zip whose unpacked size exceeds the free space', () => {
-  const compressedZip = zipSync({ 'trip.json': strToU8('{}'), 'photo.jpg': new Uint8Array(100_000) });
+  const compressedZip = zipSync({
+    'trip.json': strToU8('{}'),
+    'photo.jpg': new Uint8Array(100_000),
+  });
 
   return expectRefusal(compressedZip, 'insufficientSpace', 50_000);
 });
 
 test.each(['photo.jpg', 'background.jpg', 'canvas-shapes.json'])('refuses a zip without %s', name =>
-  expectRefusal(editZip(zip, entries => delete entries[name]), 'damaged'),
+  expectRefusal(
+    editZip(zip, entries => delete entries[name]),
+    'damaged',
+  ),
 );
 
 test.each([

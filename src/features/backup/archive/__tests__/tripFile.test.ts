@@ -1,10 +1,21 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
-import { buildCanvas, buildGearItem, buildMediaAsset, buildTrip, TRIP_ID } from '../../../../../dev/fixtures/records';
+import {
+  buildCanvas,
+  buildGearItem,
+  buildMediaAsset,
+  buildTrip,
+  TRIP_ID,
+} from '../../../../../dev/fixtures/records';
 import { buildElementRow } from '../../../../../dev/fixtures/completeTrip';
 import { insertSampleTrip } from '../../../../../dev/fixtures/sampleTrip/insertSampleTrip';
 import { applySeed } from '../../../../../dev/fixtures/seed';
-import { createPhone, createPhoneWithTrip, drawElement, readContent } from '../../../../../dev/testing/backup/phones';
+import {
+  createPhone,
+  createPhoneWithTrip,
+  drawElement,
+  readContent,
+} from '../../../../../dev/testing/backup/phones';
 import { exportZip, importZip } from '../../../../../dev/testing/backup/tripFiles';
 import { updateCanvas } from '../../../../database/repositories/canvases';
 import { findTripRecords, listElementRecords } from '../../../../database/repositories/tripRecords';
@@ -24,9 +35,18 @@ const ARCHIVED_TABLES = {
   waypoints: { schema: shape.waypoints.element, derivedColumns: ['tripId'] },
   gear_items: { schema: shape.gearItems.element, derivedColumns: ['tripId'] },
   todo_items: { schema: shape.todoItems.element, derivedColumns: ['tripId'] },
-  media_assets: { schema: shape.mediaAssets.element, derivedColumns: ['tripId', 'localPath', 'remoteKey', 'uploadState'] },
-  canvases: { schema: shape.canvases.element, derivedColumns: ['tripId', 'backgroundPath', 'thumbnailPath', 'thumbnailRevision'] },
-  canvas_elements: { schema: canvasDocumentSchema.shape.elements.element, derivedColumns: ['canvasId'] },
+  media_assets: {
+    schema: shape.mediaAssets.element,
+    derivedColumns: ['tripId', 'localPath', 'remoteKey', 'uploadState'],
+  },
+  canvases: {
+    schema: shape.canvases.element,
+    derivedColumns: ['tripId', 'backgroundPath', 'thumbnailPath', 'thumbnailRevision'],
+  },
+  canvas_elements: {
+    schema: canvasDocumentSchema.shape.elements.element,
+    derivedColumns: ['canvasId'],
+  },
 };
 
 async function transferTrip(phone) {
@@ -35,16 +55,15 @@ async function transferTrip(phone) {
   return newPhone;
 }
 
-test.each(TRIP_TABLES.filter(table => table !== groupMembers).map(table => [getTableName(table), table]))(
-  'the archive has every column of %s',
-  (tableName, table) => {
-    const { schema, derivedColumns } = ARCHIVED_TABLES[tableName];
+test.each(
+  TRIP_TABLES.filter(table => table !== groupMembers).map(table => [getTableName(table), table]),
+)('the archive has every column of %s', (tableName, table) => {
+  const { schema, derivedColumns } = ARCHIVED_TABLES[tableName];
 
-    const omittedColumns = Object.keys(getTableColumns(table)).filter(name => !schema.shape[name]);
+  const omittedColumns = Object.keys(getTableColumns(table)).filter(name => !schema.shape[name]);
 
-    expect(omittedColumns).toEqual(derivedColumns);
-  },
-);
+  expect(omittedColumns).toEqual(derivedColumns);
+});
 
 test('an imported trip has the same records and image bytes', async () => {
   const phone = await createPhoneWithTrip();
@@ -87,7 +106,9 @@ test('an imported canvas has no thumbnail', async () => {
 
 test('imports two canvases that share a background image', async () => {
   const phone = await createPhoneWithTrip();
-  applySeed(phone, { canvases: [buildCanvas({ backgroundPath: getCanvasImagePath(TRIP_ID, 'background') })] });
+  applySeed(phone, {
+    canvases: [buildCanvas({ backgroundPath: getCanvasImagePath(TRIP_ID, 'background') })],
+  });
 
   expect(readContent(await transferTrip(phone))).toEqual(readContent(phone));
 });
@@ -103,7 +124,9 @@ test('a photo whose file is lost is left out, and the rest can be imported', asy
 
 test('refuses to export a document that an import would refuse as too large', async () => {
   const phone = await createPhoneWithTrip();
-  applySeed(phone, { canvasElements: [buildElementRow({ payload: 'x'.repeat(20 * BYTES_PER_MEGABYTE) })] });
+  applySeed(phone, {
+    canvasElements: [buildElementRow({ payload: 'x'.repeat(20 * BYTES_PER_MEGABYTE) })],
+  });
 
   await expect(exportZip(phone)).rejects.toMatchObject({ code: 'documentTooLarge' });
 });
@@ -111,7 +134,9 @@ test('refuses to export a document that an import would refuse as too large', as
 test('an import leaves no file in the cache directory', async () => {
   const { files } = await transferTrip(await createPhoneWithTrip());
 
-  expect([...files.entries.keys()].filter(path => path.startsWith(files.getCachePath('')))).toEqual([]);
+  expect([...files.entries.keys()].filter(path => path.startsWith(files.getCachePath('')))).toEqual(
+    [],
+  );
 });
 
 describe('replace', () => {
@@ -166,22 +191,34 @@ describe('keep both', () => {
   test('points an image element at the copied photo', async () => {
     const { database, copy } = await importCopy();
 
-    const image = listElementRecords(database, copy.canvases[0].id).find(row => row.kind === 'image');
+    const image = listElementRecords(database, copy.canvases[0].id).find(
+      row => row.kind === 'image',
+    );
 
-    expect(JSON.parse(image.payload)).toMatchObject({ mediaId: copy.mediaAssets[0].id, caption: 'Spray Park' });
+    expect(JSON.parse(image.payload)).toMatchObject({
+      mediaId: copy.mediaAssets[0].id,
+      caption: 'Spray Park',
+    });
   });
 
   test('keeps an unreadable payload verbatim', async () => {
     const { database, copy } = await importCopy();
 
-    expect(listElementRecords(database, copy.canvases[1].id)).toMatchObject([{ payload: '{"media' }]);
+    expect(listElementRecords(database, copy.canvases[1].id)).toMatchObject([
+      { payload: '{"media' },
+    ]);
   });
 
   test('stores the images of the copy in its own directory', async () => {
     const { files, copy } = await importCopy();
-    const storedPaths = [...copy.mediaAssets.map(asset => asset.localPath), copy.canvases[1].backgroundPath];
+    const storedPaths = [
+      ...copy.mediaAssets.map(asset => asset.localPath),
+      copy.canvases[1].backgroundPath,
+    ];
 
-    const paths = [...files.entries.keys()].filter(path => path.includes(`/trips/${copy.trip.id}/`));
+    const paths = [...files.entries.keys()].filter(path =>
+      path.includes(`/trips/${copy.trip.id}/`),
+    );
 
     expect(paths).toEqual(storedPaths.map(files.getDocumentPath));
   });

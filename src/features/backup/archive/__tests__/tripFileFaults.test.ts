@@ -1,5 +1,11 @@
 import { repeatForEachStep } from '../../../../../dev/testing/backup/faults';
-import { createPhone, createPhoneWithTrip, deletePhoto, drawElement, readContent } from '../../../../../dev/testing/backup/phones';
+import {
+  createPhone,
+  createPhoneWithTrip,
+  deletePhoto,
+  drawElement,
+  readContent,
+} from '../../../../../dev/testing/backup/phones';
 import { exportZip, importZip } from '../../../../../dev/testing/backup/tripFiles';
 
 let zip: Uint8Array;

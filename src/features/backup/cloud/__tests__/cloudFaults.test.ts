@@ -1,10 +1,27 @@
 import { TRIP_ID } from '../../../../../dev/fixtures/records';
 import { repeatForEachStep } from '../../../../../dev/testing/backup/faults';
 import { createMediaServer } from '../../../../../dev/testing/backup/mediaServer';
-import { backUpPhone, createBackedUpPhone, createPhone, createPhoneWithTrip, deletePhoto, drawElement, listUploadStates, readContent, readRestoredContent, restorePhone } from '../../../../../dev/testing/backup/phones';
+import {
+  backUpPhone,
+  createBackedUpPhone,
+  createPhone,
+  createPhoneWithTrip,
+  deletePhoto,
+  drawElement,
+  listUploadStates,
+  readContent,
+  readRestoredContent,
+  restorePhone,
+} from '../../../../../dev/testing/backup/phones';
 import { deleteTrip, updateTrip } from '../../../../database/repositories/trips';
 
-const FAULTS = ['lostRequest', 'lostResponse', 'fileFailure', 'databaseFailure', 'appStop'] as const;
+const FAULTS = [
+  'lostRequest',
+  'lostResponse',
+  'fileFailure',
+  'databaseFailure',
+  'appStop',
+] as const;
 
 /** The trip document, two canvas documents, a background, a photo and a snapshot. */
 const OBJECT_COUNT = 6;
@@ -35,7 +52,9 @@ describe.each(FAULTS)('%s at each step', fault => {
 
       await runWithFault(phone, backUpPhone);
 
-      expect([previousContent, readContent(phone)]).toContainEqual(await readRestoredContent(server));
+      expect([previousContent, readContent(phone)]).toContainEqual(
+        await readRestoredContent(server),
+      );
     }));
 
   test('the next run deletes a deleted photo and a superseded canvas document', () =>

@@ -1,6 +1,16 @@
 import { TRIP_ID } from '../../../../../dev/fixtures/records';
 import { createMediaServer, type MediaServer } from '../../../../../dev/testing/backup/mediaServer';
-import { backUpPhone, createBackedUpPhone, createPhone, createPhoneWithTrip, deletePhoto, drawElement, readContent, readRestoredContent, restorePhone } from '../../../../../dev/testing/backup/phones';
+import {
+  backUpPhone,
+  createBackedUpPhone,
+  createPhone,
+  createPhoneWithTrip,
+  deletePhoto,
+  drawElement,
+  readContent,
+  readRestoredContent,
+  restorePhone,
+} from '../../../../../dev/testing/backup/phones';
 import type { TestServices } from '../../../../../dev/testing/createTestServices';
 import { findTripBackup } from '../../../../database/repositories/tripBackups';
 import { deleteTrip } from '../../../../database/repositories/trips';
@@ -111,6 +121,8 @@ describe('in conflict', () => {
     await backUpPhone(oldPhone);
 
     expect(hasConflict(oldPhone)).toBe(false);
-    expect([...server.getObjects().keys()].filter(key => key.endsWith('trip.json'))).toHaveLength(2);
+    expect([...server.getObjects().keys()].filter(key => key.endsWith('trip.json'))).toHaveLength(
+      2,
+    );
   });
 });

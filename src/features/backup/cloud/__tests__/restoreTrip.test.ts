@@ -1,6 +1,17 @@
 import { TRIP_ID } from '../../../../../dev/fixtures/records';
-import { buildErrorReply, createMediaServer, type MediaServer } from '../../../../../dev/testing/backup/mediaServer';
-import { backUpPhone, createBackedUpPhone, createPhone, listUploadedNames, readContent, restorePhone } from '../../../../../dev/testing/backup/phones';
+import {
+  buildErrorReply,
+  createMediaServer,
+  type MediaServer,
+} from '../../../../../dev/testing/backup/mediaServer';
+import {
+  backUpPhone,
+  createBackedUpPhone,
+  createPhone,
+  listUploadedNames,
+  readContent,
+  restorePhone,
+} from '../../../../../dev/testing/backup/phones';
 import type { TestServices } from '../../../../../dev/testing/createTestServices';
 import { getMediaKey } from '../../archive/archiveEntries';
 

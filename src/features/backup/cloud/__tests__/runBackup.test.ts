@@ -1,6 +1,24 @@
 import { buildTrip, TRIP_ID } from '../../../../../dev/fixtures/records';
-import { ACCOUNT_ID, buildErrorReply, createMediaServer, type MediaServer } from '../../../../../dev/testing/backup/mediaServer';
-import { backUpPhone, createBackedUpPhone, createPhone, createPhoneWithTrip, deletePhoto, drawElement, listUploadedNames, listUploadStates, readContent, readRestoredContent, restorePhone, signInPhone } from '../../../../../dev/testing/backup/phones';
+import {
+  ACCOUNT_ID,
+  buildErrorReply,
+  createMediaServer,
+  type MediaServer,
+} from '../../../../../dev/testing/backup/mediaServer';
+import {
+  backUpPhone,
+  createBackedUpPhone,
+  createPhone,
+  createPhoneWithTrip,
+  deletePhoto,
+  drawElement,
+  listUploadedNames,
+  listUploadStates,
+  readContent,
+  readRestoredContent,
+  restorePhone,
+  signInPhone,
+} from '../../../../../dev/testing/backup/phones';
 import { exportZip, importZip } from '../../../../../dev/testing/backup/tripFiles';
 import { findAccountBackup, resetBackupState } from '../../../../database/repositories/backup';
 import { findNextDeletion } from '../../../../database/repositories/remoteDeletions';
@@ -59,15 +77,18 @@ describe('upload', () => {
     expect(listUploadedNames(phone)).toEqual([expect.stringMatching(/^canvas-/), 'trip.json']);
   });
 
-  test.each(['.json', 'trip.json'])('uploads an edit made during the upload of *%s next time', async name => {
-    const phone = await createPhoneWithTrip(server);
-    interceptUpload(name, () => drawElement(phone));
-    await backUpPhone(phone);
+  test.each(['.json', 'trip.json'])(
+    'uploads an edit made during the upload of *%s next time',
+    async name => {
+      const phone = await createPhoneWithTrip(server);
+      interceptUpload(name, () => drawElement(phone));
+      await backUpPhone(phone);
 
-    await backUpPhone(phone);
+      await backUpPhone(phone);
 
-    expect(await readRestoredContent(server)).toEqual(readContent(phone));
-  });
+      expect(await readRestoredContent(server)).toEqual(readContent(phone));
+    },
+  );
 
   test('uploads everything again when the server has lost it', async () => {
     const phone = await createBackedUpPhone(server);
@@ -158,7 +179,10 @@ describe('failure', () => {
 
     await backUpPhone(phone);
 
-    expect(findAccountBackup(phone.database, ACCOUNT_ID)).toMatchObject({ failure: expectedFailure, lastSuccessAt: null });
+    expect(findAccountBackup(phone.database, ACCOUNT_ID)).toMatchObject({
+      failure: expectedFailure,
+      lastSuccessAt: null,
+    });
   });
 
   test('reaches the crash reporter', async () => {
@@ -211,7 +235,9 @@ describe('deletion', () => {
   });
 
   test('keeps the objects of a trip whose id starts with the deleted id', async () => {
-    const phone = await createPhone(server, { trips: [buildTrip({ id: 'a' }), buildTrip({ id: 'ab' })] });
+    const phone = await createPhone(server, {
+      trips: [buildTrip({ id: 'a' }), buildTrip({ id: 'ab' })],
+    });
     await backUpPhone(phone);
     deleteTrip(phone.database, 'a');
 

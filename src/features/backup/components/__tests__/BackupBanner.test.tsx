@@ -1,7 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildTrip } from '../../../../../dev/fixtures/records';
-import { buildErrorReply, createMediaServer, type MediaServer } from '../../../../../dev/testing/backup/mediaServer';
-import { createBackedUpPhone, createPhone, createPhoneWithTrip, signInPhone } from '../../../../../dev/testing/backup/phones';
+import {
+  buildErrorReply,
+  createMediaServer,
+  type MediaServer,
+} from '../../../../../dev/testing/backup/mediaServer';
+import {
+  createBackedUpPhone,
+  createPhone,
+  createPhoneWithTrip,
+  signInPhone,
+} from '../../../../../dev/testing/backup/phones';
 import { launchApp, pressButton, restartApp } from '../../../../../dev/testing/renderApp';
 
 let server: MediaServer;
@@ -20,7 +29,8 @@ test('leads to sign-in after a 401', async () => {
 });
 
 test('leads to the subscription screen after a 403', async () => {
-  server.interceptRequest = ({ method }) => (method === 'put' ? buildErrorReply(403, 'plus_required') : undefined);
+  server.interceptRequest = ({ method }) =>
+    method === 'put' ? buildErrorReply(403, 'plus_required') : undefined;
   await launchApp(await createPhoneWithTrip(server));
 
   await pressButton('Upgrade');
@@ -49,7 +59,9 @@ describe('a trip of another account', () => {
   test('is uploaded whole once the hiker agrees', async () => {
     await answerPrompt('Back up');
 
-    await waitFor(() => expect(server.getObjects('second-account').size).toBe(server.getObjects().size));
+    await waitFor(() =>
+      expect(server.getObjects('second-account').size).toBe(server.getObjects().size),
+    );
   });
 
   test('is neither uploaded nor asked about again once the hiker declines', async () => {

@@ -3,8 +3,20 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { NOW } from '../../../../../dev/fixtures/records';
 import { applySeed } from '../../../../../dev/fixtures/seed';
 import { createMediaServer, type MediaServer } from '../../../../../dev/testing/backup/mediaServer';
-import { createBackedUpPhone, createPhoneWithTrip, listUploadedNames, listUploadStates } from '../../../../../dev/testing/backup/phones';
-import { launchApp, openTrip, pressButton, pressControl, restartApp, runAndFlush } from '../../../../../dev/testing/renderApp';
+import {
+  createBackedUpPhone,
+  createPhoneWithTrip,
+  listUploadedNames,
+  listUploadStates,
+} from '../../../../../dev/testing/backup/phones';
+import {
+  launchApp,
+  openTrip,
+  pressButton,
+  pressControl,
+  restartApp,
+  runAndFlush,
+} from '../../../../../dev/testing/renderApp';
 import { updateMediaUpload } from '../../../../database/repositories/tripBackups';
 import { tripBackups } from '../../../../database/schema/tripBackups';
 
@@ -14,12 +26,17 @@ beforeEach(() => {
   server = createMediaServer();
 });
 
-test.each(['free', 'trial', 'basic'] as const)('does no work at launch on %s', async entitlement => {
-  const { backend, database } = await launchApp(await createPhoneWithTrip(server, { entitlement }));
+test.each(['free', 'trial', 'basic'] as const)(
+  'does no work at launch on %s',
+  async entitlement => {
+    const { backend, database } = await launchApp(
+      await createPhoneWithTrip(server, { entitlement }),
+    );
 
-  expect(backend.history).toHaveLength(0);
-  expect(database.select().from(tripBackups).all()).toEqual([]);
-});
+    expect(backend.history).toHaveLength(0);
+    expect(database.select().from(tripBackups).all()).toEqual([]);
+  },
+);
 
 test('uploads a photo that a stopped app left in uploading', async () => {
   const phone = await createPhoneWithTrip(server);
@@ -31,7 +48,9 @@ test('uploads a photo that a stopped app left in uploading', async () => {
 });
 
 test('uploads when the connection returns', async () => {
-  const phone = await launchApp(await createPhoneWithTrip(server, { device: { connectionType: 'offline' } }));
+  const phone = await launchApp(
+    await createPhoneWithTrip(server, { device: { connectionType: 'offline' } }),
+  );
 
   await runAndFlush(() => phone.device.setState({ connectionType: 'wifi' }));
 

@@ -1,9 +1,27 @@
 import { screen } from '@testing-library/react-native';
 import { buildTrip } from '../../../../../dev/fixtures/records';
-import { buildErrorReply, createMediaServer, type MediaServer } from '../../../../../dev/testing/backup/mediaServer';
-import { createBackedUpPhone, createPhone, createPhoneWithTrip, readContent, readRestoredContent } from '../../../../../dev/testing/backup/phones';
-import { createTestServices, type TestServices } from '../../../../../dev/testing/createTestServices';
-import { launchApp, pressButton, pressControl, runAndFlush } from '../../../../../dev/testing/renderApp';
+import {
+  buildErrorReply,
+  createMediaServer,
+  type MediaServer,
+} from '../../../../../dev/testing/backup/mediaServer';
+import {
+  createBackedUpPhone,
+  createPhone,
+  createPhoneWithTrip,
+  readContent,
+  readRestoredContent,
+} from '../../../../../dev/testing/backup/phones';
+import {
+  createTestServices,
+  type TestServices,
+} from '../../../../../dev/testing/createTestServices';
+import {
+  launchApp,
+  pressButton,
+  pressControl,
+  runAndFlush,
+} from '../../../../../dev/testing/renderApp';
 
 let server: MediaServer;
 
@@ -53,7 +71,9 @@ test('sends nothing over mobile data by default', async () => {
 });
 
 test('backs up over mobile data once Wi-Fi only is off', async () => {
-  await openBackupScreen(await createPhoneWithTrip(server, { device: { connectionType: 'cellular' } }));
+  await openBackupScreen(
+    await createPhoneWithTrip(server, { device: { connectionType: 'cellular' } }),
+  );
 
   await pressControl('switch', 'Wi-Fi only');
 
@@ -61,7 +81,8 @@ test('backs up over mobile data once Wi-Fi only is off', async () => {
 });
 
 test('Retry uploads a failed photo', async () => {
-  server.interceptRequest = ({ url }) => (url.endsWith('photo.jpg') ? buildErrorReply(500, 'internal_error') : undefined);
+  server.interceptRequest = ({ url }) =>
+    url.endsWith('photo.jpg') ? buildErrorReply(500, 'internal_error') : undefined;
   await openBackupScreen(await createPhoneWithTrip(server));
   await screen.findByText('1 photo didn’t upload');
   server.interceptRequest = () => {};

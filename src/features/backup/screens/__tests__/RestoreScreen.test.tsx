@@ -1,10 +1,32 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildTrip } from '../../../../../dev/fixtures/records';
-import { buildAccountBody, requestCode, SIGN_IN_CODE } from '../../../../../dev/testing/accountBackend';
-import { ACCOUNT_ID, buildErrorReply, createMediaServer, type MediaServer } from '../../../../../dev/testing/backup/mediaServer';
-import { backUpPhone, createBackedUpPhone, createPhone, readContent } from '../../../../../dev/testing/backup/phones';
-import { createTestServices, type TestServices } from '../../../../../dev/testing/createTestServices';
-import { launchApp, pressButton, pressControl, runAndFlush } from '../../../../../dev/testing/renderApp';
+import {
+  buildAccountBody,
+  requestCode,
+  SIGN_IN_CODE,
+} from '../../../../../dev/testing/accountBackend';
+import {
+  ACCOUNT_ID,
+  buildErrorReply,
+  createMediaServer,
+  type MediaServer,
+} from '../../../../../dev/testing/backup/mediaServer';
+import {
+  backUpPhone,
+  createBackedUpPhone,
+  createPhone,
+  readContent,
+} from '../../../../../dev/testing/backup/phones';
+import {
+  createTestServices,
+  type TestServices,
+} from '../../../../../dev/testing/createTestServices';
+import {
+  launchApp,
+  pressButton,
+  pressControl,
+  runAndFlush,
+} from '../../../../../dev/testing/renderApp';
 import type { Seed } from '../../../../../dev/fixtures/seed';
 
 let server: MediaServer;
@@ -53,7 +75,9 @@ test('there is no offer when the phone has every backed-up trip', async () => {
 });
 
 test('restores only the selected trips', async () => {
-  await backUpPhone(await createPhone(server, { trips: [buildTrip({ id: 'coast', name: 'Lost Coast' })] }));
+  await backUpPhone(
+    await createPhone(server, { trips: [buildTrip({ id: 'coast', name: 'Lost Coast' })] }),
+  );
   const phone = await openRestoreScreen(await createPhone(server));
 
   await pressControl('checkbox', /^Wonderland Trail/);
@@ -85,7 +109,8 @@ test('says how many photos the backup lacked', async () => {
 
 test('shows a failed download', async () => {
   await openRestoreScreen(await createPhone(server));
-  server.interceptRequest = ({ url }) => (url.endsWith('.jpg') ? buildErrorReply(500, 'internal_error') : undefined);
+  server.interceptRequest = ({ url }) =>
+    url.endsWith('.jpg') ? buildErrorReply(500, 'internal_error') : undefined;
 
   await pressButton('Restore 1 trip');
 
@@ -95,7 +120,8 @@ test('shows a failed download', async () => {
 test('Stop ends a restore and adds no trip', async () => {
   const phone = await openRestoreScreen(await createPhone(server));
   let finishDownload;
-  server.interceptRequest = ({ url }) => (url.endsWith('.jpg') ? new Promise(resolve => (finishDownload = resolve)) : undefined);
+  server.interceptRequest = ({ url }) =>
+    url.endsWith('.jpg') ? new Promise(resolve => (finishDownload = resolve)) : undefined;
   await pressButton('Restore 1 trip');
 
   await pressButton('Stop');
@@ -106,7 +132,9 @@ test('Stop ends a restore and adds no trip', async () => {
 });
 
 test('loads the backup when the connection returns', async () => {
-  const { device } = await openRestoreScreen(await createPhone(server, { device: { connectionType: 'offline' } }));
+  const { device } = await openRestoreScreen(
+    await createPhone(server, { device: { connectionType: 'offline' } }),
+  );
   await screen.findByText('Restoring needs internet');
 
   await runAndFlush(() => device.setState({ connectionType: 'cellular' }));

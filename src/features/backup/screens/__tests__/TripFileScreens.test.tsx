@@ -2,9 +2,21 @@ import { screen } from '@testing-library/react-native';
 import { buildCanvas, buildTrip, TRIP_ID } from '../../../../../dev/fixtures/records';
 import { applySeed } from '../../../../../dev/fixtures/seed';
 import { createPhoneWithTrip, readContent } from '../../../../../dev/testing/backup/phones';
-import { exportZip, importZip, replaceEntryText } from '../../../../../dev/testing/backup/tripFiles';
-import { createTestServices, type TestServices } from '../../../../../dev/testing/createTestServices';
-import { pressButton, renderApp, renderTripTab, runAndFlush } from '../../../../../dev/testing/renderApp';
+import {
+  exportZip,
+  importZip,
+  replaceEntryText,
+} from '../../../../../dev/testing/backup/tripFiles';
+import {
+  createTestServices,
+  type TestServices,
+} from '../../../../../dev/testing/createTestServices';
+import {
+  pressButton,
+  renderApp,
+  renderTripTab,
+  runAndFlush,
+} from '../../../../../dev/testing/renderApp';
 import { findTrip } from '../../../../database/repositories/trips';
 
 describe('export', () => {
@@ -22,7 +34,9 @@ describe('export', () => {
     await shareTripFile();
     await importZip(newPhone, share.sharedFiles[0].bytes);
 
-    expect(share.sharedFiles).toMatchObject([{ name: 'PCT 1 2, south.zip', mimeType: 'application/zip' }]);
+    expect(share.sharedFiles).toMatchObject([
+      { name: 'PCT 1 2, south.zip', mimeType: 'application/zip' },
+    ]);
     expect(findTrip(newPhone.database, TRIP_ID).name).toBe(name);
   });
 
@@ -38,7 +52,9 @@ describe('export', () => {
 
     await shareTripFile();
 
-    expect(screen.getByRole('progressbar', { name: 'Packing your trip' })).toHaveAccessibilityValue({ now: 60 });
+    expect(screen.getByRole('progressbar', { name: 'Packing your trip' })).toHaveAccessibilityValue(
+      { now: 60 },
+    );
     await runAndFlush(finishZip);
   });
 
