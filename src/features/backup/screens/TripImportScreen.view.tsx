@@ -22,7 +22,7 @@ const PROMPT: FilePromptContent = {
   icon: FolderArchive,
   title: 'Open a trip file',
   message:
-    'Choose a zip file made with Export trip. Its plan, journal and photos all come with it.',
+    'Choose a zip file made with Export trip. It holds the plan, the journal and every photo.',
   tips: [
     {
       icon: Copy,
