@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type Placeholder } from 'drizzle-orm';
 import type { Database } from '../database';
 import { countRows, insertRows } from '../rows';
 import { canvasElements, type CanvasElementRow } from '../schema/canvasElements';
@@ -73,8 +73,26 @@ export function listElementRecords(database: Database, canvasId: string): Canvas
     .all();
 }
 
+/** Reuses one statement, which is faster than `insertRows` for the rows of a long journal. */
 export function stageElements(database: Database, rows: readonly CanvasElementRow[]): void {
-  insertRows(database, stagedElements, rows);
+  const statement = database
+    .insert(stagedElements)
+    .values({
+      id: sql.placeholder('id'),
+      canvasId: sql.placeholder('canvasId'),
+      kind: sql.placeholder('kind'),
+      x: sql.placeholder('x'),
+      y: sql.placeholder('y'),
+      width: sql.placeholder('width'),
+      height: sql.placeholder('height'),
+      rotation: sql.placeholder('rotation'),
+      z: sql.placeholder('z'),
+      payload: sql.placeholder('payload'),
+    } satisfies Record<keyof CanvasElementRow, Placeholder>)
+    .prepare();
+  for (const row of rows) {
+    statement.run(row);
+  }
 }
 
 export function clearStagedElements(database: Database): void {

@@ -58,7 +58,7 @@ async function stageCanvases(
   for (const [index, canvas] of document.canvases.entries()) {
     const elements = await readCanvasElements(files, directory, canvas);
     const rows = elements.map(element => buildElementRow(element, canvas.id, mapId));
-    stageElements(database, rows);
+    database.transaction(transaction => stageElements(transaction, rows));
     onProgress((index + 1) / document.canvases.length);
   }
 }
