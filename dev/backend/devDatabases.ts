@@ -3,7 +3,7 @@ import { runWithDatabase } from '../../server/src/database/database';
 import { migrateDatabase } from '../../server/src/database/migrateDatabase';
 import { readDevConfig } from './devConfig';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -29,8 +29,12 @@ CREATE INDEX places_location_prefixes ON places USING gist (location, strip(pref
 -- The vocabulary for typo correction.
 CREATE TABLE place_words (word text COLLATE "C" PRIMARY KEY);
 
--- Prefixes with more than about 3,000 places, estimated from a 1% sample. The view only chooses
--- between two queries with equal results, so it may be stale.
+-- Starts of words and of names, such as "cre" or "north fork", that match more than about 1,500
+-- places, estimated from a 1% sample. It only chooses between two queries with equal results, so
+-- it may be stale.
 CREATE MATERIALIZED VIEW common_prefixes AS
-SELECT prefix FROM places TABLESAMPLE BERNOULLI (1), unnest(tsvector_to_array(prefixes)) AS prefix
-GROUP BY prefix HAVING count(*) > 30;
+SELECT prefix FROM places TABLESAMPLE BERNOULLI (1), LATERAL (
+  SELECT unnest(tsvector_to_array(prefixes))
+  UNION SELECT left(search_name, generate_series(1, length(search_name)))
+) AS place_prefixes (prefix)
+GROUP BY prefix HAVING count(*) > 15;

@@ -81,8 +81,9 @@ export async function findKnownWords(
   database: Queryable,
   candidates: string[],
 ): Promise<Set<string>> {
+  // The subquery hides the number of candidates, for which the planner would scan the whole table.
   const rows = await database.query<{ word: string }>(
-    'SELECT word FROM place_words WHERE word = ANY($1)',
+    'SELECT word FROM place_words WHERE word = ANY(ARRAY(SELECT unnest($1::text[])))',
     [candidates],
   );
   return new Set(rows.map(row => row.word));

@@ -24,8 +24,7 @@ async function findLiteralMatches(
   const searchName = buildSearchName(words);
   const tsqueries = [buildTsquery(words)];
   // For a word like "lake", counting the matches takes ten times as long as finding the nearest.
-  const isCommon =
-    center !== undefined && words.length === 1 && (await isCommonPrefix(database, searchName));
+  const isCommon = center !== undefined && (await isCommonPrefix(database, searchName));
   const matchLists = await Promise.all([
     findPlacesByName(database, [searchName], options),
     isCommon

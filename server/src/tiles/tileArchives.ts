@@ -7,7 +7,7 @@ import { bytesToHeader, TileType } from 'pmtiles';
 const HEADER_BYTES = 127;
 const VERSION_3_SIGNATURE = 'PMTiles\x03';
 
-export interface TileArchive {
+interface TileArchive {
   /** The file name. */
   name: string;
   type: 'vector' | 'terrain';
