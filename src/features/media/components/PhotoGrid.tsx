@@ -12,6 +12,9 @@ import { sizes, spacing } from '../../../theme/tokens';
 import { getUploadStatus } from '../utils/uploadStatus';
 import { MEDIA_COLUMN_COUNT, MEDIA_TILE_PADDING, MediaTile } from './MediaTile';
 
+// In rows. One batch fills any screen; the default of 2 takes several layout passes.
+const INITIAL_BATCH = { initialDrawBatchSize: 18 };
+
 interface PhotoGridProps {
   assets: readonly MediaAsset[];
   hasCloudBackup: boolean;
@@ -47,6 +50,7 @@ export function PhotoGrid({
       <FlashList
         data={assets}
         numColumns={MEDIA_COLUMN_COUNT}
+        overrideProps={INITIAL_BATCH}
         keyExtractor={asset => asset.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
