@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { createStyles } from '../../../theme/createStyles';
 import { spacing } from '../../../theme/tokens';
 
@@ -6,7 +5,7 @@ export const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
   topControls: { pointerEvents: 'box-none' },
   fill: { flex: 1 },
-  panel: { ...StyleSheet.absoluteFill, backgroundColor: colors.card },
+  hidden: { opacity: 0 },
   hint: { paddingTop: spacing.lg },
   sheetPadding: { paddingHorizontal: spacing.lg },
 }));

@@ -1,7 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Scan from 'lucide-react-native/icons/scan';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Place } from '../../../api/places';
 import type { SheetAction } from '../../../components/modals/ActionSheet';
@@ -95,7 +95,7 @@ export function MapScreenView(props: MapScreenViewProps): ReactNode {
     return <RouteHeader waypoints={waypoints} route={route} onNavigate={rowCallbacks.onNavigate} />;
   }
 
-  /** Returns what covers the waypoint list, which stays mounted to keep its scroll position. */
+  /** Returns what replaces the waypoint list, which stays mounted to keep its scroll position. */
   function renderPanel(): ReactNode {
     if (pin?.type === 'waypoint') {
       return (
@@ -181,7 +181,11 @@ export function MapScreenView(props: MapScreenViewProps): ReactNode {
         }
       >
         <View style={styles.fill}>
-          <View aria-hidden={panel !== null} style={styles.fill}>
+          <View
+            collapsable={false}
+            aria-hidden={panel !== null}
+            style={[styles.fill, panel !== null && styles.hidden]}
+          >
             <WaypointList
               waypoints={waypoints}
               route={route}
@@ -202,7 +206,7 @@ export function MapScreenView(props: MapScreenViewProps): ReactNode {
                 styles.sheetPadding,
                 { paddingBottom: sheet.hiddenHeight + spacing.sm },
               ]}
-              style={styles.panel}
+              style={StyleSheet.absoluteFill}
             >
               {panel}
             </ScrollView>

@@ -1,16 +1,10 @@
 import { createStyles } from '../../../theme/createStyles';
-import { radii, shadows, spacing } from '../../../theme/tokens';
+import { radii, spacing } from '../../../theme/tokens';
 
 export const useStyles = createStyles(({ colors }) => ({
-  previewBackground: { backgroundColor: colors.page },
-  preview: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
-  frame: {
-    padding: spacing.sm,
-    borderRadius: radii.xl,
-    backgroundColor: colors.card,
-    boxShadow: shadows.card,
-  },
-  image: { width: '100%', borderRadius: radii.md },
+  preview: { flex: 1, gap: spacing.md, padding: spacing.lg, backgroundColor: colors.page },
+  imageArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  image: { borderRadius: radii.sm },
   form: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Image, type ImageProps } from 'expo-image';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Screen } from '../../../components/common/Screen';
 import { TopBar } from '../../../components/common/TopBar';
 import { Button } from '../../../components/ui/Button';
@@ -29,6 +29,8 @@ export function SnapshotPreviewScreenView({
   onClose,
 }: SnapshotPreviewScreenViewProps): ReactNode {
   const styles = useStyles();
+  const [imageArea, setImageArea] = useState({ width: 0, height: 0 });
+  const imageWidth = Math.min(imageArea.width, imageArea.height * aspectRatio);
   const {
     control,
     handleSubmit,
@@ -42,19 +44,19 @@ export function SnapshotPreviewScreenView({
   return (
     <Screen background="card" avoidsKeyboard>
       <TopBar title="Map snapshot" leading="close" onBack={onClose} />
-      <ScrollView contentContainerStyle={styles.preview} style={styles.previewBackground}>
-        <View style={styles.frame}>
+      <View style={styles.preview}>
+        <View onLayout={event => setImageArea(event.nativeEvent.layout)} style={styles.imageArea}>
           <Image
             accessible
             accessibilityLabel="Snapshot of the map"
             source={source}
-            style={[styles.image, { aspectRatio }]}
+            style={[styles.image, { width: imageWidth, aspectRatio }]}
           />
         </View>
         <Text variant="detail" color="muted" align="center">
-          It’s saved with this trip’s photos, ready for a journal page.
+          Snapshots go with the trip’s photos, ready for a journal page.
         </Text>
-      </ScrollView>
+      </View>
       <View style={styles.form}>
         <FormTextField control={control} name="caption" label="Caption" placeholder="Optional" />
         <Button
