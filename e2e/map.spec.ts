@@ -1,6 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { decode } from 'jpeg-js';
-import { cpSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { buildLoopTrack, buildTrailWaypoints } from '../dev/fixtures/mapRecords';
 import { buildTrip, buildWaypoint } from '../dev/fixtures/records';
 import type { Seed } from '../dev/fixtures/seed';
@@ -138,13 +140,14 @@ test('a saved snapshot shows the track', async ({ app, page }) => {
 });
 
 test.describe('with a tiles directory', () => {
+  const tilesDirectory = path.join(tmpdir(), `ridgenote-tiles-${process.pid}`);
+  test.use({ tilesDirectory });
+
   // The bundled vector archive has the Protomaps schema, so it can stand in for an extract.
-  test.use({
-    tilesDirectory: async ({}, runTest, testInfo) => {
-      cpSync('src/assets/basemap/world.pmtiles', testInfo.outputPath('tiles/park.pmtiles'));
-      await runTest(testInfo.outputPath('tiles'));
-    },
-  });
+  test.beforeAll(() =>
+    cpSync('src/assets/basemap/world.pmtiles', path.join(tilesDirectory, 'park.pmtiles')),
+  );
+  test.afterAll(() => rmSync(tilesDirectory, { recursive: true }));
 
   test('the map reads detail tiles from the server in byte ranges', async ({ app, page }) => {
     const tileResponse = page.waitForResponse(/\/tiles\/park\.pmtiles$/);

@@ -7,8 +7,8 @@ import { containsPoint, getBounds, type Bounds } from './geometry';
 const MAX_BUNDLED_FIT_ZOOM = 9;
 const MAX_DETAIL_FIT_ZOOM = 13.5;
 
-/** Leaves room for a pin above the top point, and for the attribution and the floating buttons. */
-const FIT_PADDING = { top: 58, right: 68, bottom: 40, left: 68 };
+/** Leaves room for the widest pin at each edge, and for the attribution. */
+const FIT_PADDING = { top: 58, right: 86, bottom: 40, left: 86 };
 const MIN_VISIBLE_HEIGHT = 140;
 const MOVE_DURATION_MS = 500;
 

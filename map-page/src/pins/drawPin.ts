@@ -10,7 +10,7 @@ const BADGE_HEIGHT = 24;
 const BADGE_TEXT_PADDING = 4;
 const ICON_SIZE = 14;
 const NAME_GAP = 7;
-const MAX_NAME_WIDTH = 130;
+const MAX_NAME_WIDTH = 120;
 const POINTER_HEIGHT = 6;
 /** No name that is longer fits in `MAX_NAME_WIDTH`. */
 const MAX_NAME_LENGTH = 48;

@@ -1,8 +1,11 @@
 import type { Pin, PinAppearance } from './pin';
 
-// In CSS pixels. Dots that are any closer would hide the line of the route.
+// In CSS pixels.
 const MIN_BADGE_DISTANCE = 30;
 const MIN_DOT_DISTANCE = 14;
+/** Between the numbers of a dense route, which would otherwise hide its whole line. */
+const MIN_DENSE_BADGE_DISTANCE = 80;
+const MIN_DENSE_PIN_COUNT = 50;
 
 /** `x` and `y` are the position of the pin's tip on the page. */
 export interface ProjectedPin extends Pin {
@@ -53,9 +56,11 @@ function fitNames(pins: readonly ProjectedPin[], measurePin: MeasurePin): Projec
 
 /** Gives each of `candidates`, most important first, as much as fits: a name, a badge or a dot. */
 export function layoutPins(candidates: readonly ProjectedPin[], measurePin: MeasurePin): PinLayout {
+  const isDense = candidates.length >= MIN_DENSE_PIN_COUNT;
   const pins: ProjectedPin[] = [];
   for (const candidate of candidates) {
-    if (!isNear(candidate, pins, MIN_BADGE_DISTANCE)) {
+    const isOnDenseRoute = isDense && candidate.selection.type === 'waypoint';
+    if (!isNear(candidate, pins, isOnDenseRoute ? MIN_DENSE_BADGE_DISTANCE : MIN_BADGE_DISTANCE)) {
       pins.push(candidate);
     }
   }

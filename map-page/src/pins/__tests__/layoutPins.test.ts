@@ -46,8 +46,8 @@ test('draws a pin that has no room for its number as a dot', () => {
   expect([pins.length, dots.length]).toEqual([1, 2]);
 });
 
-test('draws no more of 3,000 pins than fit side by side', () => {
+test('leaves the line visible between the numbers of 3,000 waypoints', () => {
   const candidates = Array.from({ length: 3000 }, (_, index) => buildPin(index / 10));
 
-  expect(layoutPins(candidates, measurePin).pins.length).toBeLessThanOrEqual(10);
+  expect(layoutPins(candidates, measurePin).pins.map(pin => pin.x)).toEqual([0, 80, 160, 240]);
 });

@@ -54,7 +54,7 @@ const useStyles = createStyles(({ colors }) => ({
   dimmer: {
     ...StyleSheet.absoluteFill,
     pointerEvents: 'none',
-    opacity: 0.5,
+    opacity: 0.33,
     backgroundColor: colors.backdrop,
   },
   cover: {

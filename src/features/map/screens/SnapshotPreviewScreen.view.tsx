@@ -54,7 +54,7 @@ export function SnapshotPreviewScreenView({
           />
         </View>
         <Text variant="detail" color="muted" align="center">
-          Snapshots go with the trip’s photos, ready for a journal page.
+          Save it to use it on a journal page.
         </Text>
       </View>
       <View style={styles.form}>

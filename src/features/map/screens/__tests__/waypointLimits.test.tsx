@@ -29,7 +29,7 @@ test('a sixth waypoint on Free opens the subscription screen', async () => {
 
   await addByCoordinates();
 
-  expect(await screen.findByText(LIMIT_TEXT, { exact: false })).toBeOnTheScreen();
+  expect(await screen.findByText(LIMIT_TEXT)).toBeOnTheScreen();
   expect(listSavedWaypoints(services)).toHaveLength(5);
 });
 
@@ -56,7 +56,7 @@ test('an editable waypoint cannot change positions with a read-only one', async 
     fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } }),
   );
 
-  expect(await screen.findByText(LIMIT_TEXT, { exact: false })).toBeOnTheScreen();
+  expect(await screen.findByText(LIMIT_TEXT)).toBeOnTheScreen();
   expect(listSavedWaypoints(services)).toEqual(buildTrailWaypoints(6));
 });
 
@@ -64,6 +64,15 @@ test('a read-only trip offers no way to add a waypoint', async () => {
   await renderMapTab(OVER_TRIP_LIMIT);
 
   expect(screen.queryByRole('button', { name: /^Add /, disabled: false })).toBeNull();
+});
+
+test('saving a snapshot to a read-only trip opens the subscription screen', async () => {
+  await renderMapTab(OVER_TRIP_LIMIT);
+
+  await pressButton('Snapshot region');
+  await pressButton('Save to trip');
+
+  expect(await screen.findByRole('button', { name: 'Start 7-day free trial' })).toBeOnTheScreen();
 });
 
 describe.each([
