@@ -4,7 +4,7 @@ import type { Coordinates } from '../../src/utils/geodesy';
 import { addAppMessageListener, postPageMessage } from './bridge';
 import { createCamera } from './camera';
 import { setMapStyle } from './createMap';
-import { buildLegLines, buildLine, buildPoint } from './geometry';
+import { buildLegLines, buildLine, buildPoint, preferNearbyPoints } from './geometry';
 import { buildPins, type PinContent } from './pins/pin';
 import { createPinLayer } from './pins/pinLayer';
 import { addPressListeners } from './pressGestures';
@@ -63,7 +63,8 @@ export function connectMap(map: MapLibreMap): void {
       case 'setPlaces':
         updateContent({ places: message.places });
         if (message.places.length > 0) {
-          camera.fitPoints(message.places);
+          // An exact name on another continent must not pull the view away from the local results.
+          camera.fitPoints(preferNearbyPoints(message.places, camera.getVisibleCenter()));
         }
         break;
       case 'setSelection':

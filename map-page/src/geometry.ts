@@ -1,6 +1,8 @@
 import type { Feature, GeoJsonProperties, LineString, Point } from 'geojson';
 import type { WaypointPin } from '../../src/features/map/bridge/messages';
-import type { Coordinates } from '../../src/utils/geodesy';
+import { getDistanceMeters, type Coordinates } from '../../src/utils/geodesy';
+
+const NEARBY_RADIUS_METERS = 200_000;
 
 /** `east` exceeds 180 when the bounds cross the antimeridian. */
 export type Bounds = [west: number, south: number, east: number, north: number];
@@ -82,4 +84,15 @@ export function containsPoint(
   { lat, lon }: Coordinates,
 ): boolean {
   return lon >= west && lon <= east && lat >= south && lat <= north;
+}
+
+/** Returns the `points` near `center`, or all of them when none is near. */
+export function preferNearbyPoints(
+  points: readonly Coordinates[],
+  center: Coordinates,
+): readonly Coordinates[] {
+  const nearbyPoints = points.filter(
+    point => getDistanceMeters(center, point) <= NEARBY_RADIUS_METERS,
+  );
+  return nearbyPoints.length > 0 ? nearbyPoints : points;
 }

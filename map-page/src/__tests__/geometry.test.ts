@@ -1,5 +1,5 @@
 import { buildTrailWaypoints } from '../../../dev/fixtures/mapRecords';
-import { buildLegLines, buildLine, getBounds } from '../geometry';
+import { buildLegLines, buildLine, getBounds, preferNearbyPoints } from '../geometry';
 
 const ANTIMERIDIAN_LEG = [
   { lat: -16.8, lon: 179.9 },
@@ -36,4 +36,16 @@ test('splits the legs into a visited and an unvisited line', () => {
 
 test('draws no leg for a single waypoint', () => {
   expect(buildLegLines(buildTrailWaypoints(1))).toEqual([]);
+});
+
+test('leaves out distant points when some are near the centre', () => {
+  const nearbyPoints = buildTrailWaypoints(3);
+
+  expect(
+    preferNearbyPoints([...ANTIMERIDIAN_LEG, ...nearbyPoints], { lat: 47, lon: -122 }),
+  ).toEqual(nearbyPoints);
+});
+
+test('keeps every point when none is near the centre', () => {
+  expect(preferNearbyPoints(ANTIMERIDIAN_LEG, { lat: 47, lon: -122 })).toEqual(ANTIMERIDIAN_LEG);
 });
