@@ -3,7 +3,7 @@ import { resizeFrame, type Frame } from './geometry';
 import { BASELINE_OFFSET_RATIO, LINE_HEIGHT_RATIO, wrapText } from './textLayout';
 
 export const PANEL_PADDING = { horizontal: 11, top: 10, bottom: 6 };
-export const CALLOUT_PADDING = { horizontal: 14, vertical: 10 };
+const CALLOUT_PADDING = { horizontal: 14, vertical: 10 };
 const CAPTION_FONT_SIZE = 17;
 const CAPTION_PADDING = 3;
 const PANEL_FONT_RATIO = 0.66;

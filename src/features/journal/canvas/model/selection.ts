@@ -19,7 +19,7 @@ const ROTATION_HANDLE_OFFSET = 24;
 
 export type HandleKind = 'scale' | 'rotate' | 'width' | 'height' | 'lineStart' | 'lineEnd' | 'tail';
 
-export interface Handle {
+interface Handle {
   kind: HandleKind;
   point: Point;
 }
