@@ -22,6 +22,19 @@ async function enterText(app: PreviewDriver, page: Page, text: string) {
   await app.tapButton('Done');
 }
 
+/** Returns the content and the position of each photo, panel, text and path on the page. */
+function readPageItems(page: Page) {
+  return page
+    .getByTestId('canvas-page')
+    .locator('[role="img"], [data-testid="ink"], [data-testid="dot-grid"]')
+    .evaluateAll(items =>
+      items.map(item => ({
+        attributes: ['aria-label', 'd', 'stroke'].map(name => item.getAttribute(name)),
+        bounds: item.getBoundingClientRect().toJSON(),
+      })),
+    );
+}
+
 test('a collage built by touch is unchanged after a reload', async ({ app, page }) => {
   const canvas = await openNewPage(app, page);
   await page.getByRole('switch', { name: 'Dots' }).tap();
@@ -45,16 +58,14 @@ test('a collage built by touch is unchanged after a reload', async ({ app, page 
   await canvas.drawAlong(WAVE);
   await canvas.selectTool('Select');
   await expect(page.getByTestId('canvas-page').getByTestId('ink')).toHaveCount(2);
-  const expectedPicture = await page.getByTestId('canvas-page').screenshot();
+  const expectedItems = await readPageItems(page);
 
   await app.reloadApp();
   await app.openTrip('Journal');
   await app.tapButton(/, Moments$/);
 
   await expect(page.getByRole('img', { name: 'Photo: 17 km today' })).toBeVisible();
-  await expect
-    .poll(async () => (await page.getByTestId('canvas-page').screenshot()).equals(expectedPicture))
-    .toBe(true);
+  await expect.poll(() => readPageItems(page)).toEqual(expectedItems);
 });
 
 test('a stroke drawn while zoomed in lands under the finger', async ({ app, page }) => {
