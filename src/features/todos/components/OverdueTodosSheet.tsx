@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Sheet } from '../../../components/modals/Sheet';
 import { SheetList } from '../../../components/modals/SheetList';
 import { Checkbox } from '../../../components/ui/Checkbox';
@@ -68,33 +68,27 @@ export function OverdueTodosSheet({
   onClose,
   ...rowProps
 }: RowActionProps & { onClose(): void }): ReactNode {
-  const styles = useStyles();
   const todos = useOverdueTodos(rowProps.trip.id);
   return (
     <Sheet title="Open from earlier days" layout="list" onClose={onClose}>
-      {/* The sheet has no height at first, and an unbounded list renders every row. */}
-      <View style={styles.list}>
-        <SheetList
-          style={StyleSheet.absoluteFill}
-          data={todos}
-          keyExtractor={todo => todo.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => <OverdueTodoRow todo={item} {...rowProps} />}
-          ListEmptyComponent={
-            <EmptyState
-              illustration={<IconTile icon={CircleCheck} tone="success" size={64} />}
-              title="All caught up"
-              message="Nothing is left from earlier days."
-            />
-          }
-        />
-      </View>
+      <SheetList
+        data={todos}
+        keyExtractor={todo => todo.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <OverdueTodoRow todo={item} {...rowProps} />}
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<IconTile icon={CircleCheck} tone="success" size={64} />}
+            title="All caught up"
+            message="Nothing is left from earlier days."
+          />
+        }
+      />
     </Sheet>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  list: { flex: 1 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

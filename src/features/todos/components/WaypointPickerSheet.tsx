@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Sheet } from '../../../components/modals/Sheet';
 import { SheetList } from '../../../components/modals/SheetList';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -42,31 +42,27 @@ function WaypointOptions({ waypoints, selectedId, onSelect }: WaypointOptionsPro
   return (
     <>
       <SearchField label="Search waypoints" value={query} onChangeText={setQuery} />
-      {/* The sheet has no height at first, and an unbounded list renders every row. */}
-      <View style={styles.list}>
-        <SheetList
-          style={StyleSheet.absoluteFill}
-          key={query}
-          data={matches}
-          keyExtractor={waypoint => waypoint.id}
-          renderItem={({ item }) => (
-            <ListRow
-              role="radio"
-              aria-checked={item.id === selectedId}
-              icon={MapPin}
-              label={item.name}
-              description={`Waypoint ${formatNumber(item.order)}${item.visited ? ' · Visited' : ''}`}
-              trailing={item.id === selectedId ? <Icon icon={Check} color="primary" /> : null}
-              onPress={() => onSelect(item)}
-            />
-          )}
-          ListEmptyComponent={
-            <Text color="muted" align="center" style={styles.noMatches}>
-              No waypoint matches “{query.trim()}”.
-            </Text>
-          }
-        />
-      </View>
+      <SheetList
+        key={query}
+        data={matches}
+        keyExtractor={waypoint => waypoint.id}
+        renderItem={({ item }) => (
+          <ListRow
+            role="radio"
+            aria-checked={item.id === selectedId}
+            icon={MapPin}
+            label={item.name}
+            description={`Waypoint ${formatNumber(item.order)}${item.visited ? ' · Visited' : ''}`}
+            trailing={item.id === selectedId ? <Icon icon={Check} color="primary" /> : null}
+            onPress={() => onSelect(item)}
+          />
+        )}
+        ListEmptyComponent={
+          <Text color="muted" align="center" style={styles.noMatches}>
+            No waypoint matches “{query.trim()}”.
+          </Text>
+        }
+      />
     </>
   );
 }
@@ -100,6 +96,5 @@ export function WaypointPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   noMatches: { padding: spacing.xxl },
 });
