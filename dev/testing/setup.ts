@@ -14,3 +14,11 @@ setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 // Query updates then arrive within the `act` that caused them.
 notifyManager.setScheduler(queueMicrotask);
+
+// React's development build captures a stack and reads the time for every element. Jest's deep
+// stacks and the preset's recording mock of `performance.now` would dominate the test time.
+Error.stackTraceLimit = 10;
+performance.now = () => Date.now();
+
+// Recorded calls of the preset's mocks retain every tree that a test has rendered.
+afterEach(() => jest.clearAllMocks());

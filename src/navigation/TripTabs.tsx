@@ -1,12 +1,13 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactNode } from 'react';
-import { Screen } from '../components/common/Screen';
+import type { ReactNode } from 'react';
 import { TabBar } from '../components/common/TabBar';
-import { TripHeader } from '../features/trips/components/TripHeader';
-import { useTripHome } from '../features/trips/hooks/useTripHome';
+import { GearScreen } from '../features/gear/screens/GearScreen';
+import { GroupScreen } from '../features/group/screens/GroupScreen';
+import { JournalScreen } from '../features/journal/screens/JournalScreen';
+import { MapScreen } from '../features/map/screens/MapScreen';
+import { TodosScreen } from '../features/todos/screens/TodosScreen';
 import { TRIP_TABS } from '../features/trips/utils/tripTabs';
-import { allRoutes } from './routes/allRoutes';
-import type { RootScreenProps, TripTabParamList, TripTabProps } from './types';
+import type { RootScreenProps, TripTabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<TripTabParamList>();
 
@@ -20,16 +21,6 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   );
 }
 
-function HeaderOnlyTab({ route }: TripTabProps<'Gear'>): ReactNode {
-  const { header, menu } = useTripHome(route.params.tripId);
-  return (
-    <Screen edges={['top']}>
-      <TripHeader {...header} />
-      {menu}
-    </Screen>
-  );
-}
-
 export function TripTabs({ route }: RootScreenProps<'Trip'>): ReactNode {
   const params = { tripId: route.params.tripId };
   return (
@@ -38,17 +29,11 @@ export function TripTabs({ route }: RootScreenProps<'Trip'>): ReactNode {
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
     >
-      {TRIP_TABS.map(({ name }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          component={
-            (allRoutes.find(routes => routes.tabs?.[name])?.tabs?.[name] ??
-              HeaderOnlyTab) as ComponentType
-          }
-          initialParams={params}
-        />
-      ))}
+      <Tabs.Screen name="Gear" component={GearScreen} initialParams={params} />
+      <Tabs.Screen name="Todos" component={TodosScreen} initialParams={params} />
+      <Tabs.Screen name="Map" component={MapScreen} initialParams={params} />
+      <Tabs.Screen name="Journal" component={JournalScreen} initialParams={params} />
+      <Tabs.Screen name="Group" component={GroupScreen} initialParams={params} />
     </Tabs.Navigator>
   );
 }

@@ -1,16 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PhotoSource } from '../services/camera';
 import type { Limit } from '../utils/LimitError';
-import type { AccountParams } from './params/accountParams';
-import type { BackupParams } from './params/backupParams';
-import type { CanvasParams } from './params/canvasParams';
-import type { GearParams } from './params/gearParams';
-import type { JournalParams } from './params/journalParams';
-import type { MapParams } from './params/mapParams';
-import type { MediaParams } from './params/mediaParams';
-import type { RouteParams } from './params/routeParams';
-import type { TodoParams } from './params/todoParams';
 
 export type TripTabParamList = {
   Gear: { tripId: string };
@@ -25,10 +17,16 @@ export type RootStackParamList = {
   Intro: undefined;
   Trips: undefined;
   TripEditor: { tripId?: string };
-  ShiftPlan: { tripId: string };
   Trip: { tripId: string } & Partial<NavigatorScreenParams<TripTabParamList>>;
+  ShiftPlan: { tripId: string };
+  GearImport: { tripId: string };
   RouteImport: { tripId: string };
+  /** `path` is the absolute path of a JPEG in the cache. */
+  SnapshotPreview: { tripId: string; path: string; width: number; height: number };
   Camera: { tripId: string };
+  /** `path` is the temporary file of the photo that was taken or picked. */
+  PhotoFilter: { tripId: string; source: PhotoSource; path: string };
+  MediaViewer: { tripId: string; mediaId: string };
   CanvasEditor: { tripId: string; canvasId: string };
   CanvasExport: undefined;
   LinedStationery: undefined;
@@ -36,18 +34,13 @@ export type RootStackParamList = {
   /** `limit` is the free limit that the hiker reached, in the trip `tripId`. */
   Subscription: { limit?: Limit; tripId?: string };
   Settings: undefined;
+  About: undefined;
   Backup: undefined;
+  /** `tripId` is the only trip that starts out selected. */
+  Restore: { tripId?: string };
   TripExport: { tripId: string };
   TripImport: undefined;
-} & AccountParams &
-  BackupParams &
-  CanvasParams &
-  GearParams &
-  JournalParams &
-  MapParams &
-  MediaParams &
-  RouteParams &
-  TodoParams;
+};
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -29,3 +29,5 @@ export interface Camera {
   listDevices(): Promise<CameraDevice[]>;
   Viewfinder: ComponentType<ViewfinderProps>;
 }
+
+export type PhotoSource = 'camera' | 'library';

@@ -39,6 +39,11 @@
       .phone [role='dialog'] > div {
         overflow: clip !important;
       }
+      /* A covered screen keeps its size, as on a phone; a list of height 0 mounts every row. */
+      .phone div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A multi-line input grows with its text on a phone. */
       .phone textarea {
         field-sizing: content;

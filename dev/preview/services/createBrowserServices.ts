@@ -1,13 +1,19 @@
-import { createBrowserAccountServices } from './createBrowserAccountServices';
-import { createBrowserBackupServices } from './createBrowserBackupServices';
-import { createBrowserMapServices } from './createBrowserMapServices';
-import { createBrowserMediaServices } from './createBrowserMediaServices';
-import { createBrowserTodoServices } from './createBrowserTodoServices';
-import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
-import type { FakeServicesOptions } from '../../fakes/createFakeCoreServices';
+import { connectBillingToDevServer } from '../../fakes/connectBillingToDevServer';
+import {
+  createFakeServices,
+  type FakeServices,
+  type FakeServicesOptions,
+} from '../../fakes/createFakeServices';
 import { createPickedDocument } from '../../fakes/fakeDocumentPicker';
 import { logHandoff } from '../panel/handoffLog';
+import { browserBasemap } from './browserBasemap';
+import { createBrowserCamera } from './browserCamera';
 import { chooseBrowserFile, createObjectUrlResolver, downloadFile } from './browserFiles';
+import { browserBundledImages, createBrowserImageProcessor } from './browserImageProcessor';
+import { createBrowserMessaging } from './browserMessaging';
+import { createBrowserPhotoLibrary } from './browserPhotoLibrary';
+import { createBrowserViewCapture } from './browserViewCapture';
+import { IframeWebView } from './IframeWebView';
 
 /** Returns the fakes, connected to the browser where it has an equivalent of the phone's feature. */
 export function createBrowserServices(options: FakeServicesOptions): FakeServices {
@@ -27,14 +33,16 @@ export function createBrowserServices(options: FakeServicesOptions): FakeService
   };
   links.openAppSettings = () => links.openUrl('app-settings:');
 
-  return Object.assign(
-    services,
-    ...[
-      createBrowserAccountServices(services),
-      createBrowserBackupServices(services),
-      createBrowserMapServices(services),
-      createBrowserMediaServices(services),
-      createBrowserTodoServices(services),
-    ],
-  );
+  connectBillingToDevServer(services);
+
+  return Object.assign(services, {
+    basemap: browserBasemap,
+    bundledImages: browserBundledImages,
+    camera: createBrowserCamera(services),
+    imageProcessor: createBrowserImageProcessor(files),
+    messaging: createBrowserMessaging(),
+    photoLibrary: createBrowserPhotoLibrary(files),
+    viewCapture: createBrowserViewCapture(files),
+    WebView: IframeWebView,
+  });
 }

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
+import type { PhotoSource } from '../../../services/camera';
 import type { Bitmap } from '../../../services/imageProcessor';
 import { useServices } from '../../../services/ServicesContext';
 import { TEMPORARY_DIRECTORY } from '../../../utils/cachePaths';
 import { renderFilterPreviews, type FilterPreview } from '../utils/filterPreviews';
-import { loadPhoto, type PhotoSource } from '../utils/photoProcessing';
+import { loadPhoto } from '../utils/photoProcessing';
 
 interface PhotoDraft {
   /** Null until the file is decoded. */

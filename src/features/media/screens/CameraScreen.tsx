@@ -4,9 +4,10 @@ import { useRef, type ReactNode } from 'react';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { ViewfinderHandle } from '../../../services/camera';
+import type { PhotoSource } from '../../../services/camera';
 import { useServices } from '../../../services/ServicesContext';
 import { useCamera } from '../hooks/useCamera';
-import { MAX_PHOTO_LENGTH_PX, type PhotoSource } from '../utils/photoProcessing';
+import { MAX_PHOTO_LENGTH_PX } from '../utils/photoProcessing';
 import { CameraScreenView } from './CameraScreen.view';
 
 const FAILURES = {

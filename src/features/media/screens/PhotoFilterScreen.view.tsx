@@ -8,12 +8,12 @@ import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconTile } from '../../../components/ui/IconTile';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
+import type { PhotoSource } from '../../../services/camera';
 import { photoColors } from '../../../theme/tokens';
 import { DarkScreen } from '../components/DarkScreen';
 import { FilterStrip } from '../components/FilterStrip';
 import { findPreviewUri, type FilterPreview } from '../utils/filterPreviews';
 import type { PhotoFilter } from '../utils/photoFilters';
-import type { PhotoSource } from '../utils/photoProcessing';
 import { styles } from './PhotoFilterScreen.styles';
 
 const RETAKE_LABELS: Record<PhotoSource, string> = { camera: 'Retake', library: 'Change' };

@@ -11,8 +11,6 @@ export const MAX_PHOTO_LENGTH_PX = 2560;
 
 const JPEG_QUALITY = 88;
 
-export type PhotoSource = 'camera' | 'library';
-
 interface FilterInput {
   photo: Bitmap;
   filter: PhotoFilter;

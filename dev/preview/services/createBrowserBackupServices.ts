@@ -1,7 +1,0 @@
-import type { FakeServices } from '../../fakes/createFakeServices';
-import type { Services } from '../../../src/services/services';
-
-/** Returns the stand-ins that need a browser; they replace those in `fakes`. */
-export function createBrowserBackupServices(_fakes: FakeServices): Partial<Services> {
-  return {};
-}

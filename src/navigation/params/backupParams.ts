@@ -1,4 +1,0 @@
-export type BackupParams = {
-  /** `tripId` is the only trip that starts out selected. */
-  Restore: { tripId?: string };
-};

@@ -1,1 +1,0 @@
-export type CanvasParams = Record<never, never>;

@@ -1,1 +1,0 @@
-export type GearParams = { GearImport: { tripId: string } };

@@ -1,1 +1,0 @@
-export type JournalParams = Record<never, never>;

@@ -1,1 +1,0 @@
-export type TodoParams = Record<never, never>;

@@ -1,5 +1,0 @@
-import type { BillingService } from './billing';
-
-export interface AccountServices {
-  billing: BillingService;
-}
