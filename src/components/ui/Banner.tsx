@@ -17,11 +17,15 @@ interface BannerProps {
 }
 
 export function Banner({ tone, icon, title, message, action, style }: BannerProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, tintAlpha } = useTheme();
   const { foreground, background } = tones[tone];
+  const toneStyle = {
+    backgroundColor: colors[background],
+    borderColor: colors[foreground] + tintAlpha,
+  };
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+    <View style={[styles.banner, toneStyle, style]}>
       <Icon icon={icon} color={foreground} />
       <View accessible role="alert" style={styles.text}>
         {title !== undefined && <Text variant="detailStrong">{title}</Text>}
@@ -51,6 +55,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,
+    borderWidth: 1,
   },
   text: { flex: 1, paddingVertical: 10 },
   action: {

@@ -13,7 +13,7 @@ export const styles = StyleSheet.create({
   title: { flex: 1 },
   newButton: { paddingHorizontal: spacing.lg, borderRadius: radii.pill },
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-  emptyTab: { padding: spacing.xxl },
+  emptyTab: { alignItems: 'center', gap: spacing.md, marginTop: spacing.lg, padding: spacing.xxl },
   emptyContent: {
     flexGrow: 1,
     justifyContent: 'center',

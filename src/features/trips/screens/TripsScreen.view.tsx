@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { Image } from 'expo-image';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
+import Signpost from 'lucide-react-native/icons/signpost';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import emptyTripsImage from '../../../assets/images/empty-trips.svg';
@@ -9,6 +11,7 @@ import { Screen } from '../../../components/common/Screen';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconButton } from '../../../components/ui/IconButton';
+import { IconTile } from '../../../components/ui/IconTile';
 import { Text } from '../../../components/ui/Text';
 import { UnderlineTabs } from '../../../components/ui/UnderlineTabs';
 import type { TripSummary } from '../../../database/repositories/tripSummaries';
@@ -19,9 +22,17 @@ import { TripRow } from '../components/TripRow';
 import { groupTrips } from '../utils/tripSchedule';
 import { styles } from './TripsScreen.styles';
 
-const EMPTY_TAB_MESSAGES = {
-  upcoming: 'Nothing else planned yet.\nTap New to start your next trip.',
-  past: 'Finished trips are kept here, with their journals.',
+const EMPTY_TABS = {
+  upcoming: {
+    icon: Signpost,
+    title: 'Nothing else planned yet',
+    message: 'Tap New to start your next trip.',
+  },
+  past: {
+    icon: BookOpen,
+    title: 'No finished trips yet',
+    message: 'They’re kept here, with their journals.',
+  },
 };
 
 interface TripsScreenViewProps {
@@ -40,6 +51,7 @@ function TripList({ trips, today, onOpenTrip, onDeleteTrip }: TripsScreenViewPro
   const groups = groupTrips(trips, today);
   const [chosenTab, setChosenTab] = useState<'upcoming' | 'past'>();
   const selectedTab = chosenTab ?? (groups.hero ? 'upcoming' : 'past');
+  const emptyTab = EMPTY_TABS[selectedTab];
   const itemProps = { today, onOpen: onOpenTrip, onDelete: onDeleteTrip };
 
   return (
@@ -62,9 +74,17 @@ function TripList({ trips, today, onOpenTrip, onDeleteTrip }: TripsScreenViewPro
         </>
       }
       ListEmptyComponent={
-        <Text variant="detail" color="muted" align="center" style={styles.emptyTab}>
-          {EMPTY_TAB_MESSAGES[selectedTab]}
-        </Text>
+        <View style={styles.emptyTab}>
+          <IconTile icon={emptyTab.icon} size={52} />
+          <View>
+            <Text variant="subheading" align="center">
+              {emptyTab.title}
+            </Text>
+            <Text color="muted" align="center">
+              {emptyTab.message}
+            </Text>
+          </View>
+        </View>
       }
     />
   );
