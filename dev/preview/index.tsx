@@ -10,6 +10,7 @@ import regularFont from '../../src/assets/fonts/PretendardStd-Regular.otf';
 import semiboldFont from '../../src/assets/fonts/PretendardStd-SemiBold.otf';
 import { fonts } from '../../src/theme/tokens';
 import { createAppPage } from './pages/createAppPage';
+import { createCanvasBenchmarkPage } from './pages/createCanvasBenchmarkPage';
 
 // The bottom sheet's text input calls this, and react-native-web lacks it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
@@ -27,7 +28,6 @@ async function createPage(query: URLSearchParams): Promise<ReactNode> {
     return createStoryPage();
   }
   if (query.get('benchmark') === 'canvas') {
-    const { createCanvasBenchmarkPage } = await import('./pages/createCanvasBenchmarkPage');
     return createCanvasBenchmarkPage();
   }
   return createAppPage();

@@ -23,10 +23,10 @@ declare global {
     /** Lets an external harness replay the same handwriting on this editor and on others. */
     canvasBenchmark: {
       /** Stores `strokes` in SQLite, which is where the editor opens a page from. */
-      createDocument(strokes: ScreenStroke[]): string;
+      createDocument(strokes: ScreenStroke[]): Promise<string>;
       openDocument(): void;
-      serializeDocument(): string;
-      countStrokes(): number;
+      serializeDocument(): Promise<string>;
+      countStrokes(): Promise<number>;
     };
   }
 }
@@ -38,19 +38,22 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** Returns the real editor on one Moments page, mounted when the harness opens the document. */
 export async function createCanvasBenchmarkPage(): Promise<ReactNode> {
-  const services = await createTransientServices();
-  const database = services.openDatabase();
   const canvas = buildCanvas();
   const useIsOpen = create(() => false);
-  applySeed(services, { trips: [buildTrip()], canvases: [canvas] });
+  const servicesPromise = createTransientServices();
+  const databasePromise = servicesPromise.then(services => {
+    applySeed(services, { trips: [buildTrip()], canvases: [canvas] });
+    return services.openDatabase();
+  });
 
-  function serializeDocument(): string {
-    return JSON.stringify(listCanvasElements(database, canvas.id));
+  async function serializeDocument(): Promise<string> {
+    return JSON.stringify(listCanvasElements(await databasePromise, canvas.id));
   }
 
+  // The harness looks for this as soon as the page has loaded, so it precedes the first await.
   window.canvasBenchmark = {
     serializeDocument,
-    createDocument(strokes) {
+    async createDocument(strokes) {
       const viewport = getFitViewport({ width: window.innerWidth, height: window.innerHeight });
       const drafts = strokes.map(stroke =>
         createStroke(
@@ -59,11 +62,11 @@ export async function createCanvasBenchmarkPage(): Promise<ReactNode> {
           viewport.scale,
         ),
       );
-      insertCanvasElements(database, buildElementRows(canvas.id, drafts));
+      insertCanvasElements(await databasePromise, buildElementRows(canvas.id, drafts));
       return serializeDocument();
     },
     openDocument: () => useIsOpen.setState(true),
-    countStrokes: () => listCanvasElements(database, canvas.id).length,
+    countStrokes: async () => listCanvasElements(await databasePromise, canvas.id).length,
   };
 
   function EditorStack(): ReactNode {
@@ -84,7 +87,7 @@ export async function createCanvasBenchmarkPage(): Promise<ReactNode> {
 
   return (
     <main className="phone" style={{ boxSizing: 'border-box', paddingTop: TOP_INSET }}>
-      <AppProviders services={services}>
+      <AppProviders services={await servicesPromise}>
         <EditorStack />
       </AppProviders>
     </main>

@@ -124,7 +124,7 @@ export function SettingsScreenView({
           />
           <ListRow
             icon={ImageUp}
-            label="Export a canvas"
+            label="Export a page"
             onPress={() => onOpenRoute('CanvasExport')}
           />
         </RowGroup>

@@ -49,7 +49,7 @@ test.each([
   ['Cloud backup', /backup/i],
   ['Import a trip file', /^Import/],
   ['Lined stationery', /^Lined stationery/],
-  ['Export a canvas', /^Export/],
+  ['Export a page', /^Export/],
 ])('the row "%s" opens its screen', async (rowLabel, expectedHeading) => {
   await openSettings();
 
