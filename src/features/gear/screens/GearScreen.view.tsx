@@ -110,7 +110,7 @@ export function GearScreenView(props: GearScreenViewProps): ReactNode {
   const hasItems = items.length > 0;
 
   return (
-    <Screen edges={['top']}>
+    <Screen edges={['top']} avoidsKeyboard>
       <TripHeader {...header} />
       {hasItems ? (
         <GearList {...props} />

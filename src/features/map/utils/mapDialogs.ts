@@ -5,7 +5,7 @@ import { formatCoordinates } from './coordinates';
 export const LOCATION_DENIED_DIALOG: ConfirmationOptions = {
   type: 'warning',
   title: 'Location is off for Ridgenote',
-  message: 'Allow location in Settings to see where you are and to add that spot as a waypoint.',
+  message: 'Allow precise location in Settings to see where you are and add a waypoint there.',
   confirmLabel: 'Open Settings',
   cancelLabel: 'Not now',
 };

@@ -1,4 +1,5 @@
 import NativeGeolocation from '@react-native-community/geolocation';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { geolocation } from '../geolocation';
 
 jest.mock('@react-native-community/geolocation', () => ({ getCurrentPosition: jest.fn() }));
@@ -29,4 +30,14 @@ test.each([
   );
 
   expect(await geolocation.getCurrentLocation()).toEqual({ status: expectedStatus });
+});
+
+test('reports approximate-only location on Android as denied', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+  getCurrentPosition.mockImplementation((_onSuccess, onError) =>
+    onError({ ...ERROR_CODES, code: ERROR_CODES.POSITION_UNAVAILABLE, message: '' }),
+  );
+
+  expect(await geolocation.getCurrentLocation()).toEqual({ status: 'denied' });
 });
