@@ -23,7 +23,7 @@ export function usePhotoDraft(source: PhotoSource, path: string): PhotoDraft {
   useEffect(() => {
     const { crashReporter, createId, files } = services;
     const outputDirectory = files.getCachePath(`${TEMPORARY_DIRECTORY}/${createId()}`);
-    // A file from the library belongs to the system.
+    // The picker may return an original, so its files are left for the system to purge.
     const ownedPaths = source === 'camera' ? [outputDirectory, path] : [outputDirectory];
     const controller = new AbortController();
     const reportError = (error: unknown): void => crashReporter.reportError(error, 'previewPhoto');

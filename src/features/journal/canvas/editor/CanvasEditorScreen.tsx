@@ -22,6 +22,7 @@ import {
 } from './CanvasEditorScreen.view';
 import { useBackground } from './hooks/useBackground';
 import { useCanvasEditor } from './hooks/useCanvasEditor';
+import { useDoubleBack } from './hooks/useDoubleBack';
 import { useUpdatePage } from './hooks/useUpdatePage';
 import { listPageElements } from './state/editor';
 
@@ -68,7 +69,8 @@ export function CanvasEditorScreen({
   );
 
   useDiscardPrompt(useStore(editor.store, state => state.unsavedEdits.length > 0));
-  // On iOS, a stroke that starts near the left edge would otherwise close the editor.
+  // A stroke that starts near the screen's edge must not close the editor.
+  useDoubleBack(navigation.goBack);
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   return (
