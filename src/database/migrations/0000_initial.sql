@@ -171,7 +171,8 @@ CREATE TABLE `trip_backups` (
 	`document_state` text DEFAULT 'changed' NOT NULL,
 	`etag` text,
 	`conflict_etag` text,
-	`pending_snapshot_id` text
+	`pending_snapshot_id` text,
+	`omitted_keys` text DEFAULT '[]' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `trips` (

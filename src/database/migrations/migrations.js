@@ -1,4 +1,3 @@
-// sql-hash ec1a1357102a
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_backup_triggers.sql';

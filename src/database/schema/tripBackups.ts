@@ -14,6 +14,8 @@ export const tripBackups = sqliteTable('trip_backups', {
   conflictEtag: text('conflict_etag'),
   /** The `snapshotId` of an upload whose response has not arrived. */
   pendingSnapshotId: text('pending_snapshot_id'),
+  /** The images that a restore left out, because the other phone had not uploaded them yet. */
+  omittedKeys: text('omitted_keys', { mode: 'json' }).$type<string[]>().notNull().default([]),
 });
 
 export type TripBackup = typeof tripBackups.$inferSelect;

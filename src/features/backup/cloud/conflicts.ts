@@ -19,17 +19,20 @@ function allowOverwrite(database: Database, tripId: string, etag: string | null)
     etag,
     conflictEtag: null,
     pendingSnapshotId: null,
+    omittedKeys: [],
     documentState: 'changed',
   });
 }
 
-/** Records whether another phone has written the trip's document since this phone last saw it. */
+/** Records whether another phone has changed the trip's backup since this phone last saw it. */
 export async function detectConflict(run: BackupRun, backup: TripBackup): Promise<void> {
   const { tripId } = backup;
   const etag = run.objectsByKey.get(getTripDocumentKey(tripId))?.etag ?? null;
 
   if (etag === backup.etag) {
-    updateTripBackup(run.database, tripId, { conflictEtag: null });
+    // This phone's next upload would delete the images that arrived after its restore.
+    const hasLateImages = backup.omittedKeys.some(key => run.objectsByKey.has(key));
+    updateTripBackup(run.database, tripId, { conflictEtag: hasLateImages ? etag : null });
   } else if (etag === null || (await isPendingSnapshotStored(run, backup))) {
     allowOverwrite(run.database, tripId, etag);
   } else {

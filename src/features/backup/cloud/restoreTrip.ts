@@ -150,7 +150,9 @@ export async function restoreTrip(
     onProgress: onImportProgress,
     onCommit(transaction) {
       if (mode === 'replace') {
+        const omittedKeys = [...missingNames].map(name => getRemoteKey(tripId, name));
         markUploaded(transaction, accountId, archive);
+        updateTripBackup(transaction, tripId, { omittedKeys });
       } else if (findTripBackup(transaction, tripId)?.conflictEtag === archive.etag) {
         // The conflicting backup is now a trip of its own.
         keepLocalCopy(transaction, tripId);

@@ -94,7 +94,7 @@ async function commitSnapshot(
   const usedKeys = new Set(listRemoteKeys(document));
   const unusedKeys = listStoredKeys(run, tripId).filter(key => !usedKeys.has(key));
   run.database.transaction(transaction => {
-    updateTripBackup(transaction, tripId, { etag, pendingSnapshotId: null });
+    updateTripBackup(transaction, tripId, { etag, pendingSnapshotId: null, omittedKeys: [] });
     finishUpload(transaction, tripId, 'uploaded');
     enqueueDeletions(transaction, tripId, unusedKeys);
   });

@@ -8,6 +8,7 @@ import {
   backUpPhone,
   createBackedUpPhone,
   createPhone,
+  drawElement,
   listUploadedNames,
   readContent,
   restorePhone,
@@ -48,6 +49,18 @@ test('restores the rest of a trip whose photo was never uploaded, and counts tha
 
   expect(missingImageCount).toBe(1);
   expect(readContent(newPhone).rows.media_assets).toMatchObject([{ id: 'snapshot' }]);
+});
+
+test('an edit after a restore does not delete a photo that the other phone uploaded later', async () => {
+  const photoObject = server.getObjects().get(PHOTO_KEY);
+  server.getObjects().delete(PHOTO_KEY);
+  await restorePhone(newPhone);
+  server.getObjects().set(PHOTO_KEY, photoObject);
+  drawElement(newPhone);
+
+  await backUpPhone(newPhone);
+
+  expect(server.getObjects().has(PHOTO_KEY)).toBe(true);
 });
 
 test('keeps a photo of the backed-up trip that only this phone has', async () => {
