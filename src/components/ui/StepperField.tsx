@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { fonts } from '../../theme/tokens';
+import { clamp } from '../../utils/clamp';
 import type { FieldProps } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -27,7 +28,7 @@ export function StepperField({
   const noun = fieldProps.label.toLowerCase();
 
   function addStep(step: number): void {
-    onChange(String(Math.min(maximum, Math.max(minimum, amount + step))));
+    onChange(String(clamp(amount + step, minimum, maximum)));
   }
 
   return (

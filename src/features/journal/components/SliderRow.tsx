@@ -4,7 +4,7 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { useTheme } from '../../../theme/ThemeContext';
 import { opacities, sizes, spacing } from '../../../theme/tokens';
-import { clamp } from '../canvas/model/geometry';
+import { clamp } from '../../../utils/clamp';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

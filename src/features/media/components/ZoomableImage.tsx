@@ -8,6 +8,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import type { MediaAsset } from '../../../database/schema/mediaAssets';
 import { durationsMs, spacing } from '../../../theme/tokens';
+import { clamp } from '../../../utils/clamp';
 import { formatMediaLabel } from '../utils/mediaLabels';
 
 const MAX_SCALE = 5;
@@ -32,7 +33,7 @@ export const ZoomableImage = memo(function ZoomableImage({
   const pinch = Gesture.Pinch()
     .onStart(({ focalX, focalY }) => anchor.set({ x: focalX - width / 2, y: focalY - height / 2 }))
     .onUpdate(event => {
-      const scale = Math.min(Math.max(event.scale, 1), MAX_SCALE);
+      const scale = clamp(event.scale, 1, MAX_SCALE);
       zoom.set({
         scale,
         x: event.focalX - width / 2 - anchor.get().x * scale,

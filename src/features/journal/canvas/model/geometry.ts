@@ -1,3 +1,5 @@
+import { clamp } from '../../../../utils/clamp';
+
 // Gestures call these functions on the UI thread. A worklet captures the functions that it calls
 // when it is created, so each is defined before its first use.
 
@@ -20,11 +22,6 @@ export const ORIGIN: Point = { x: 0, y: 0 };
 
 /** Every length in the model is in these page units. */
 export const PAGE_RECT: Rect = { x: 0, y: 0, width: 360, height: 540 };
-
-export function clamp(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 export function roundToDigits(value: number, digitCount: number): number {
   'worklet';

@@ -1,9 +1,9 @@
+import { clamp } from '../../../../utils/clamp';
 import { createLineFrame } from './createElements';
 import type { Drag } from './drag';
 import { updatePayload, type CanvasElement } from './elements';
 import {
   addPoints,
-  clamp,
   clampToPage,
   convertFromLocal,
   convertToLocal,

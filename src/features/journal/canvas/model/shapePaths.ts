@@ -1,6 +1,6 @@
+import { clamp } from '../../../../utils/clamp';
 import type { ElementDraft } from './elements';
 import {
-  clamp,
   convertFromLocal,
   getFramePoint,
   rotatePoint,

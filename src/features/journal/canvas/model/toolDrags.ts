@@ -1,8 +1,8 @@
+import { clamp } from '../../../../utils/clamp';
 import { createCallout, createLine, createStar, type LineStyle } from './createElements';
 import type { Drag } from './drag';
 import {
   addPoints,
-  clamp,
   clampToPage,
   getAngle,
   getBounds,

@@ -1,6 +1,6 @@
+import { clamp } from '../../../../utils/clamp';
 import {
   addPoints,
-  clamp,
   clampToPage,
   getBounds,
   getCenter,
