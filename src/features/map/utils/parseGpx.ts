@@ -2,6 +2,7 @@ import { SaxesParser, type SaxesTagPlain } from 'saxes';
 import type { Track, TrackPoint } from '../../../database/schema/tracks';
 import type { Waypoint } from '../../../database/schema/waypoints';
 import { UserFacingError } from '../../../utils/UserFacingError';
+import { yieldToEventLoop } from '../../../utils/yieldToEventLoop';
 
 const MAX_WAYPOINT_COUNT = 10_000;
 const MAX_ELEVATION_METERS = 9000;
@@ -184,7 +185,7 @@ export async function parseGpxInChunks(
   const parser = createGpxParser();
   for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
     onProgress(offset / text.length);
-    await new Promise(resolve => setTimeout(resolve));
+    await yieldToEventLoop();
     parser.write(text.slice(offset, offset + CHUNK_LENGTH));
   }
   return parser.close();

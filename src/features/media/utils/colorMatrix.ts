@@ -1,4 +1,5 @@
 import type { Pixels } from '../../../services/imageProcessor';
+import { yieldToEventLoop } from '../../../utils/yieldToEventLoop';
 
 /** The weights of the input channels, and an offset on their scale of 0 to 255. */
 type MatrixRow = readonly [red: number, green: number, blue: number, offset: number];
@@ -47,7 +48,7 @@ export async function applyColorMatrix(
 
   for (let start = 0; start < bytes.length; start += chunkByteCount) {
     if (start > 0) {
-      await new Promise(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
     const chunk = bytes.subarray(start, start + chunkByteCount);
     transformChunk(chunk, channelOrder, matrix);

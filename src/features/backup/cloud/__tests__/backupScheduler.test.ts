@@ -2,12 +2,9 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { createFakeClock } from '../../../../../dev/fakes/fakeClock';
 import { createFakeLifecycle } from '../../../../../dev/fakes/fakeLifecycle';
 import { createFakeCrashReporter } from '../../../../../dev/fakes/recordingFakes';
+import { yieldToEventLoop } from '../../../../utils/yieldToEventLoop';
 import { startBackupScheduler } from '../backupScheduler';
 import type { PendingWork } from '../pendingWork';
-
-function flushPromises() {
-  return new Promise(resolve => setTimeout(resolve));
-}
 
 /** Returns after the first run. `runMinutes` records the minute at which each run starts. */
 async function startScheduler(pendingWork: PendingWork, isSuccess = true) {
@@ -24,12 +21,12 @@ async function startScheduler(pendingWork: PendingWork, isSuccess = true) {
       },
     },
   );
-  await flushPromises();
+  await yieldToEventLoop();
 
   async function advanceMinutes(minuteCount: number) {
     for (let minute = 0; minute < minuteCount; minute += 1) {
       clock.setNow(clock.getNow() + millisecondsInMinute);
-      await flushPromises();
+      await yieldToEventLoop();
     }
   }
   return { ...scheduler, lifecycle, runMinutes, advanceMinutes };
