@@ -3,6 +3,7 @@ import { useDatabase } from '../../../database/DatabaseContext';
 import { getUser, markSessionExpired } from '../../../database/repositories/users';
 import { users } from '../../../database/schema/users';
 import { useDatabaseMutation, type DatabaseMutation } from '../../../hooks/useDatabaseMutation';
+import { useNextFocus } from '../../../hooks/useNextFocus';
 
 interface SignInPrompt {
   /** Runs when the hiker returns to the calling screen with a valid session. */
@@ -12,6 +13,7 @@ interface SignInPrompt {
 /** Returns a function that opens sign-in after an action was refused for lack of a valid session. */
 export function useSignInPrompt(): DatabaseMutation<SignInPrompt> {
   const navigation = useNavigation();
+  const runOnNextFocus = useNextFocus();
   const database = useDatabase();
 
   return useDatabaseMutation<SignInPrompt>({
@@ -19,8 +21,7 @@ export function useSignInPrompt(): DatabaseMutation<SignInPrompt> {
     tables: [users],
     write: markSessionExpired,
     onWritten(_result, { onSignedIn }) {
-      const removeListener = navigation.addListener('focus', () => {
-        removeListener();
+      runOnNextFocus(() => {
         const { accountId, isSessionExpired } = getUser(database);
         if (accountId !== null && !isSessionExpired) {
           onSignedIn();
