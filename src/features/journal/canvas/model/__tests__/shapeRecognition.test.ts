@@ -4,6 +4,7 @@ import {
   sampleCurve,
 } from '../../../../../../dev/fixtures/canvasElements';
 import { createRandom } from '../../../../../../dev/fixtures/createRandom';
+import { parsePoints } from '../../../../../../dev/fixtures/parsePoints';
 import { getBounds, rotatePoint, type Point } from '../geometry';
 import { extendStroke, pauseStroke, startStroke } from '../liveStroke';
 import { resamplePoints } from '../smoothing';
@@ -12,14 +13,6 @@ type Random = () => number;
 
 const STROKE_COUNT = 100;
 const SHAPE_NAMES: Record<number, string> = { 2: 'line', 4: 'triangle', 5: 'rectangle' };
-
-/** Returns the points of `coordinates`, which are `x,y` pairs within a unit square. */
-function parsePoints(coordinates: string): Point[] {
-  return coordinates.split(' ').map(pair => {
-    const [x, y] = pair.split(',').map(Number);
-    return { x, y };
-  });
-}
 
 function buildArc(degrees: number, getRadius = (_fraction: number) => 0.5) {
   return sampleCurve(90, fraction =>
