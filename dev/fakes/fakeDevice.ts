@@ -14,8 +14,8 @@ export const PERMISSION_ANSWERS = ['willGrant', 'willDeny', 'granted', 'denied']
 
 export const BILLING_SCENARIOS = ['free', 'trial', 'basic', 'plus', 'expired', 'error'] as const;
 
-export type PermissionName = (typeof PERMISSION_NAMES)[number];
-export type PermissionAnswer = (typeof PERMISSION_ANSWERS)[number];
+type PermissionName = (typeof PERMISSION_NAMES)[number];
+type PermissionAnswer = (typeof PERMISSION_ANSWERS)[number];
 export type BillingScenario = (typeof BILLING_SCENARIOS)[number];
 
 export interface DeviceState extends Record<PermissionName, PermissionAnswer> {

@@ -19,7 +19,7 @@ export interface VisibleRegion {
   height: number;
 }
 
-export interface Camera {
+interface Camera {
   setInsets(insets: MapInsets): void;
   setDetailBounds(detailBounds: Bounds[]): void;
   /** Keeps `points` in view as the insets change, until the hiker moves the map. */

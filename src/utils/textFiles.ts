@@ -3,7 +3,7 @@ import { EXPORTS_DIRECTORY } from './cachePaths';
 import { BYTES_PER_MEGABYTE } from './units';
 import { UserFacingError } from './UserFacingError';
 
-export interface TextFile {
+interface TextFile {
   name: string;
   text: string;
 }

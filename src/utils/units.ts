@@ -4,7 +4,7 @@ export const GRAMS_PER_UNIT = { g: 1, kg: 1000, oz: 28.349523125, lb: 453.59237 
 export const METERS_PER_UNIT = { m: 1, km: 1000, ft: 0.3048, mi: 1609.344 } as const;
 
 export type WeightUnit = keyof typeof GRAMS_PER_UNIT;
-export type LengthUnit = keyof typeof METERS_PER_UNIT;
+type LengthUnit = keyof typeof METERS_PER_UNIT;
 
 export const WEIGHT_UNITS: Record<UnitSystem, { small: WeightUnit; large: WeightUnit }> = {
   metric: { small: 'g', large: 'kg' },

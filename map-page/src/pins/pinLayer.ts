@@ -10,7 +10,7 @@ import type { Pin } from './pin';
 const OVERSCAN_PIXELS = 300;
 const TAP_RADIUS_PIXELS = 16;
 
-export interface PinLayer {
+interface PinLayer {
   setPins(pins: readonly Pin[]): void;
   /** Returns what a tap at `point` selects. */
   findSelection(point: Point): MapSelection | null;

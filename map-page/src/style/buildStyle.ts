@@ -23,7 +23,7 @@ const MAX_CONTOUR_ZOOM = 15;
 /** An archive of the backend with its tile URL template. */
 export type DetailArchive = TileArchive & { url: string };
 
-export interface StyleOptions {
+interface StyleOptions {
   bundledUrls: Record<BasemapName, string>;
   vectorArchives: DetailArchive[];
   terrainArchives: (DetailArchive & { contourUrl: string })[];

@@ -7,7 +7,7 @@ import { keepId } from './idMapper';
 
 export const TRIP_DOCUMENT_NAME = 'trip.json';
 
-export interface ImageEntry {
+interface ImageEntry {
   name: string;
   /** Where the app stores the image, relative to the documents directory. */
   localPath: string;
@@ -17,7 +17,7 @@ export function getCanvasDocumentName(canvas: ArchivedCanvas): string {
   return `canvas-${canvas.documentId}.json`;
 }
 
-export function getImageName(imageId: string): string {
+function getImageName(imageId: string): string {
   return `${imageId}.jpg`;
 }
 

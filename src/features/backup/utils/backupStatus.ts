@@ -8,7 +8,7 @@ export type ConnectionBlocker = 'offline' | 'wifiRequired';
 export type BackupStatus =
   'signedOut' | 'sessionExpired' | 'running' | ConnectionBlocker | BackupFailure | TripBackupStatus;
 
-export interface BackupConditions extends Pick<User, 'accountId' | 'isSessionExpired'> {
+interface BackupConditions extends Pick<User, 'accountId' | 'isSessionExpired'> {
   hasPlus: boolean;
   isRunning: boolean;
   connectionBlocker: ConnectionBlocker | null;

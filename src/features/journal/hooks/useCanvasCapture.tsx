@@ -22,7 +22,7 @@ interface CaptureRequest {
 }
 
 /** Resolves with the canvas as it was captured, and so with the `revision` that the image shows. */
-export type CaptureCanvas = (request: CaptureRequest) => Promise<Canvas>;
+type CaptureCanvas = (request: CaptureRequest) => Promise<Canvas>;
 
 interface CanvasCapture {
   captureCanvas: CaptureCanvas;

@@ -1,7 +1,7 @@
 /** Longer than the HTTP timeout, because a response may wait for a tile request. */
 const RESPONSE_TIMEOUT_MS = 30_000;
 
-export interface PendingRequests<Response> {
+interface PendingRequests<Response> {
   /** Calls `send` with a new request id. Rejects when no response arrives in time. */
   sendRequest(send: (requestId: number) => void): Promise<Response>;
   /** Ignores a `requestId` that is not pending. */

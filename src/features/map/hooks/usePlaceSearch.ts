@@ -11,7 +11,7 @@ export const MAX_QUERY_LENGTH = 100;
 const NO_PLACES: Place[] = [];
 
 export type SearchFailure = 'noResults' | 'tooLong' | 'timeout' | 'rateLimited' | 'offline';
-export type SearchStatus = 'idle' | 'searching' | 'found' | SearchFailure;
+type SearchStatus = 'idle' | 'searching' | 'found' | SearchFailure;
 
 export interface PlaceSearch {
   text: string;

@@ -15,7 +15,7 @@ const DIRECTIONS = [
   'northwest',
 ] as const;
 
-export interface Leg {
+interface Leg {
   startName: string;
   straightLineMeters: number;
   direction: (typeof DIRECTIONS)[number];

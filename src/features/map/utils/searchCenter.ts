@@ -4,7 +4,7 @@ import { getDistanceMeters, type Coordinates } from '../../../utils/geodesy';
 const PRIVATE_RADIUS_METERS = 50_000;
 
 /** The point that a place search is ranked around: the map's centre, never the device's position. */
-export interface SearchCenter {
+interface SearchCenter {
   getCenter(): Coordinates | null;
   setMapCenter(center: Coordinates): void;
   /** From now on a map centre near `location` would reveal it, so the previous centre stays. */

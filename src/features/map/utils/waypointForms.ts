@@ -26,7 +26,7 @@ export const newWaypointFormSchema = z.object({
 
 export type NewWaypointValues = z.output<typeof newWaypointFormSchema>;
 
-export interface EditedWaypointValues {
+interface EditedWaypointValues {
   name: string;
   note: string;
   order: number;

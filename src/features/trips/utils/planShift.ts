@@ -27,7 +27,7 @@ export interface PlanShift {
   endDate: IsoDate;
 }
 
-export type ShiftResult = { shift: PlanShift; error?: never } | { shift?: never; error: string };
+type ShiftResult = { shift: PlanShift; error?: never } | { shift?: never; error: string };
 
 /** Returns what `request` would move, or a message for the hiker that says why it cannot. */
 export function buildPlanShift(

@@ -13,7 +13,7 @@ export interface SavedRoute {
   waypoints: readonly Waypoint[];
 }
 
-export interface RouteOptions {
+interface RouteOptions {
   /** Null keeps the trip's own track, if it has one. */
   fileTrack: RouteFileTrack | null;
   isOrderedAlongTrack: boolean;
