@@ -26,8 +26,8 @@ export async function refreshQueries(
   queryClient: QueryClient,
   changedTables: readonly Table[],
 ): Promise<void> {
-  const predicate = (query: Query): boolean =>
+  const readsChangedTable = (query: Query): boolean =>
     query.meta?.tables?.some(table => changedTables.includes(table)) ?? false;
-  queryClient.removeQueries({ predicate, type: 'inactive' });
-  await queryClient.invalidateQueries({ predicate });
+  queryClient.removeQueries({ predicate: readsChangedTable, type: 'inactive' });
+  await queryClient.invalidateQueries({ predicate: readsChangedTable });
 }

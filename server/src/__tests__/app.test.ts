@@ -39,8 +39,8 @@ test('reports an oversized JSON body in the error format', async () => {
 });
 
 test('hides the cause of an unexpected error from the client', async () => {
-  const query = () => Promise.reject(new Error('internal detail'));
-  await server.rebuildApp({ database: { ...server.database, query } });
+  const runFailingQuery = () => Promise.reject(new Error('internal detail'));
+  await server.rebuildApp({ database: { ...server.database, query: runFailingQuery } });
 
   const response = await server.app.inject('/places?q=lake');
 
@@ -101,9 +101,9 @@ test('logs no email that an SMTP refusal quotes', async () => {
 });
 
 test('logs no email that a constraint violation quotes', async () => {
-  const query = () =>
+  const runFailingQuery = () =>
     server.database.query<never>('INSERT INTO accounts (email) VALUES ($1), ($1)', [EMAIL]);
-  await server.rebuildApp({ database: { ...server.database, query } });
+  await server.rebuildApp({ database: { ...server.database, query: runFailingQuery } });
 
   await server.app.inject('/places?q=lake');
 

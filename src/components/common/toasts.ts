@@ -12,11 +12,11 @@ export interface ToastOptions {
 }
 
 export function showToast(options: ToastOptions): void {
-  const needsAttention = options.action || options.type === 'warning' || options.type === 'error';
+  const hasLongDuration = options.action || options.type === 'warning' || options.type === 'error';
   Toast.show({
     type: 'card',
     props: options,
-    visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    visibilityTime: hasLongDuration ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(options.message);
 }

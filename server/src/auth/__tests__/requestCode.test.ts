@@ -43,10 +43,13 @@ test('does not store the code', async () => {
 test('replies alike whether or not the account exists', async () => {
   await server.createSubscriber('plus', 'known@example.com');
 
-  const known = await server.requestCode('known@example.com');
-  const unknown = await server.requestCode('unknown@example.com');
+  const knownEmailResponse = await server.requestCode('known@example.com');
+  const unknownEmailResponse = await server.requestCode('unknown@example.com');
 
-  assert.deepEqual([known.statusCode, known.body], [unknown.statusCode, unknown.body]);
+  assert.deepEqual(
+    [knownEmailResponse.statusCode, knownEmailResponse.body],
+    [unknownEmailResponse.statusCode, unknownEmailResponse.body],
+  );
 });
 
 for (const [description, email] of Object.entries({

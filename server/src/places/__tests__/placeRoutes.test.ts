@@ -32,11 +32,11 @@ async function searchIds(text: string, center?: Coordinates) {
 
 test('returns the region and the elevation only where they are known', async () => {
   await insertPlaces([{ region: 'Washington', elevationMeters: 1350 }, {}]);
-  const shared = { name: 'Blue Lake', lat: 46.85, lon: -121.76, kind: 'lake' };
+  const commonFields = { name: 'Blue Lake', lat: 46.85, lon: -121.76, kind: 'lake' };
 
   assert.deepEqual((await server.app.inject('/places?q=lake')).json(), [
-    { ...shared, id: 'p0', region: 'Washington', elevationMeters: 1350 },
-    { ...shared, id: 'p1' },
+    { ...commonFields, id: 'p0', region: 'Washington', elevationMeters: 1350 },
+    { ...commonFields, id: 'p1' },
   ]);
 });
 

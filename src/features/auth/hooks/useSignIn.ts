@@ -8,7 +8,7 @@ import { saveAccount } from '../../../database/repositories/users';
 import { users } from '../../../database/schema/users';
 import { refreshQueries } from '../../../hooks/queryClient';
 import { useServices } from '../../../services/ServicesContext';
-import { toSignInFailure, type SignInFailure } from '../utils/signInFailure';
+import { convertToSignInFailure, type SignInFailure } from '../utils/signInFailure';
 import { CODE_LENGTH, getNextCode, RESEND_DELAY_MS } from '../utils/signInForm';
 
 export interface SentCode {
@@ -105,7 +105,7 @@ export function useSignIn(onSignedIn: () => void): SignInFlow {
     sentCode: isEditingEmail ? null : lastSentCode,
     enteredCode,
     pendingRequestType: mutation.isPending ? mutation.variables.type : null,
-    failure: mutation.isError ? toSignInFailure(mutation.error) : null,
+    failure: mutation.isError ? convertToSignInFailure(mutation.error) : null,
     requestCode: email => sendRequest({ type: 'sendCode', email }),
     changeCode,
     retryRequest() {

@@ -34,6 +34,6 @@ function getFailureReason(error: unknown): SignInFailureReason {
   }
 }
 
-export function toSignInFailure(error: unknown): SignInFailure {
+export function convertToSignInFailure(error: unknown): SignInFailure {
   return { reason: getFailureReason(error), retryAfterSeconds: getRetryAfterSeconds(error) };
 }

@@ -47,9 +47,9 @@ export function startBackupScheduler(
     if (failureCount > 0) {
       return hasDelayElapsed;
     }
-    const work = isRequested ? getPendingWork() : 'none';
-    isRequested = work !== 'none';
-    return work === 'files' || (work === 'edits' && hasDelayElapsed);
+    const pendingWork = isRequested ? getPendingWork() : 'none';
+    isRequested = pendingWork !== 'none';
+    return pendingWork === 'files' || (pendingWork === 'edits' && hasDelayElapsed);
   }
 
   function startDueRun(): void {

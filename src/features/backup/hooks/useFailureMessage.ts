@@ -13,8 +13,8 @@ export function useFailureMessage(
   fallbackMessage: string,
 ): string | null {
   const { crashReporter } = useServices();
-  const isRefusal = error instanceof UserFacingError;
-  const isUnexpected = error !== null && !isRefusal && !isCancel(error);
+  const isUserFacingError = error instanceof UserFacingError;
+  const isUnexpected = error !== null && !isUserFacingError && !isCancel(error);
 
   useEffect(() => {
     if (isUnexpected) {
@@ -22,7 +22,7 @@ export function useFailureMessage(
     }
   }, [crashReporter, error, isUnexpected, operation]);
 
-  if (isRefusal) {
+  if (isUserFacingError) {
     return error.message;
   }
   return isUnexpected ? fallbackMessage : null;

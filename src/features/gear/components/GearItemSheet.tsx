@@ -9,7 +9,7 @@ import type { GearItem } from '../../../database/schema/gearItems';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { DateRange } from '../../../utils/dates';
 import { WEIGHT_UNITS } from '../../../utils/units';
-import { applyGearFormValues, gearFormSchema, toGearFormValues } from '../utils/gearForm';
+import { applyGearFormValues, gearFormSchema, convertToGearFormValues } from '../utils/gearForm';
 import { GearFormFields } from './GearFormFields';
 
 interface GearItemSheetProps {
@@ -35,7 +35,7 @@ export function GearItemSheet({
     handleSubmit,
     formState: { isDirty },
   } = useForm({
-    defaultValues: toGearFormValues(item, WEIGHT_UNITS[unitSystem].small),
+    defaultValues: convertToGearFormValues(item, WEIGHT_UNITS[unitSystem].small),
     resolver: zodResolver(gearFormSchema),
   });
 

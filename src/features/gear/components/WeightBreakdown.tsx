@@ -25,10 +25,12 @@ function listSegments(categoryTotals: readonly CategoryTotal[]): Segment[] {
     return segments;
   }
   const { accent } = CATEGORY_APPEARANCES.other;
-  const named = segments.filter(segment => segment.accent !== accent).slice(0, NAMED_SEGMENT_COUNT);
-  const remainder = segments.filter(segment => !named.includes(segment));
+  const namedSegments = segments
+    .filter(segment => segment.accent !== accent)
+    .slice(0, NAMED_SEGMENT_COUNT);
+  const remainder = segments.filter(segment => !namedSegments.includes(segment));
   const grams = remainder.reduce((sum, segment) => sum + segment.grams, 0);
-  return [...named, { label: `${remainder.length} more`, accent, grams }];
+  return [...namedSegments, { label: `${remainder.length} more`, accent, grams }];
 }
 
 interface WeightBreakdownProps {

@@ -68,7 +68,7 @@ function formatWeightInput(grams: number | null, unit: WeightUnit): string {
   return grams === null ? '' : String(Number((grams / GRAMS_PER_UNIT[unit]).toFixed(2)));
 }
 
-export function toGearFormValues(item: GearItem, weightUnit: WeightUnit): GearFormValues {
+export function convertToGearFormValues(item: GearItem, weightUnit: WeightUnit): GearFormValues {
   const { name, requiredDate, category, worn, consumable, note } = item;
   const quantity = String(item.quantity);
   const weight = formatWeightInput(item.weightGrams, weightUnit);

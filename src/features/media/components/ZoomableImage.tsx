@@ -12,7 +12,7 @@ import { clamp } from '../../../utils/clamp';
 import { formatMediaLabel } from '../utils/mediaLabels';
 
 const MAX_SCALE = 5;
-const RESTING_ZOOM = { scale: 1, x: 0, y: 0 };
+const INITIAL_ZOOM = { scale: 1, x: 0, y: 0 };
 
 interface ZoomableImageProps {
   asset: MediaAsset;
@@ -28,7 +28,7 @@ export const ZoomableImage = memo(function ZoomableImage({
 }: ZoomableImageProps): ReactNode {
   // The pager recycles this component, so the failure is kept with its path.
   const [failedPath, setFailedPath] = useState<string>();
-  const zoom = useSharedValue(RESTING_ZOOM);
+  const zoom = useSharedValue(INITIAL_ZOOM);
   const anchor = useSharedValue({ x: 0, y: 0 });
   const pinch = Gesture.Pinch()
     .onStart(({ focalX, focalY }) => anchor.set({ x: focalX - width / 2, y: focalY - height / 2 }))
@@ -40,7 +40,7 @@ export const ZoomableImage = memo(function ZoomableImage({
         y: event.focalY - height / 2 - anchor.get().y * scale,
       });
     })
-    .onEnd(() => zoom.set(withTiming(RESTING_ZOOM, { duration: durationsMs.normal })));
+    .onEnd(() => zoom.set(withTiming(INITIAL_ZOOM, { duration: durationsMs.normal })));
   const zoomStyle = useAnimatedStyle(() => {
     const { scale, x, y } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };

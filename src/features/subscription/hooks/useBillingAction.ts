@@ -10,7 +10,7 @@ import {
 } from '../../../services/billing';
 import { useServices } from '../../../services/ServicesContext';
 import { useSignInPrompt } from '../../auth/hooks/useSignInPrompt';
-import { toVerifiedRecord } from '../utils/entitlement';
+import { buildVerifiedRecord } from '../utils/entitlement';
 import { LEVEL_NAMES } from '../utils/subscriptionStatus';
 
 /** The purchase of a level, or a restore. */
@@ -60,7 +60,7 @@ export function useBillingAction(): BillingActionControls {
       if (result.status === 'completed') {
         const levelName = LEVEL_NAMES[result.grant.entitlement];
         showToast({ type: 'success', message: `${levelName} is active` });
-        updateUser(toVerifiedRecord(result.grant));
+        updateUser(buildVerifiedRecord(result.grant));
       }
     },
   });

@@ -6,7 +6,7 @@ import { users, type User } from '../../../database/schema/users';
 import { refreshQueries } from '../../../hooks/queryClient';
 import { BillingError, isSignInRequired } from '../../../services/billing';
 import { useServices } from '../../../services/ServicesContext';
-import { toVerifiedRecord } from '../utils/entitlement';
+import { buildVerifiedRecord } from '../utils/entitlement';
 
 /** Returns a function that stores the billing service's entitlement, or the failure to get it. */
 export function useVerifyEntitlement(): () => Promise<void> {
@@ -16,7 +16,7 @@ export function useVerifyEntitlement(): () => Promise<void> {
 
   async function fetchChanges(user: User): Promise<Partial<User>> {
     try {
-      return toVerifiedRecord(await billing.currentEntitlement());
+      return buildVerifiedRecord(await billing.currentEntitlement());
     } catch (error) {
       if (!(error instanceof BillingError)) {
         crashReporter.reportError(error, 'verifyEntitlement');

@@ -32,6 +32,9 @@ export function countRemainingGraceDays(record: EntitlementRecord, now: number):
   return Math.max(0, Math.ceil(remainingMs / millisecondsInDay));
 }
 
-export function toVerifiedRecord({ entitlement, expiresAt }: EntitlementGrant): EntitlementRecord {
+export function buildVerifiedRecord({
+  entitlement,
+  expiresAt,
+}: EntitlementGrant): EntitlementRecord {
   return { entitlement, entitlementExpiresAt: expiresAt, unverifiedSince: null };
 }

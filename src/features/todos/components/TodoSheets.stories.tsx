@@ -4,7 +4,7 @@ import { createCallbacks, withPreparation } from '../../../../dev/fixtures/story
 import { withSampleWaypoints } from '../../../../dev/fixtures/withSampleWaypoints';
 import { insertTodos } from '../../../database/repositories/todoItems';
 import { insertTrip } from '../../../database/repositories/trips';
-import { createFormValues, toFormValues } from '../utils/todoForm';
+import { createFormValues, convertToTodoFormValues } from '../utils/todoForm';
 import { OverdueTodosSheet } from './OverdueTodosSheet';
 import { TodoDetailsSheet } from './TodoDetailsSheet';
 import { TodoFormSheet } from './TodoFormSheet';
@@ -50,11 +50,11 @@ export const Repeat: Story = {
 };
 
 export const Edit: Story = {
-  args: { initialValues: toFormValues(todo), ...createCallbacks('onDelete') },
+  args: { initialValues: convertToTodoFormValues(todo), ...createCallbacks('onDelete') },
 };
 
 export const PastAlert: Story = {
-  args: { initialValues: toFormValues({ ...todo, time: '07:00' }) },
+  args: { initialValues: convertToTodoFormValues({ ...todo, time: '07:00' }) },
 };
 
 export const OpenedFromAlert: Story = { args: { ...Edit.args, ...PastAlert.args } };

@@ -13,7 +13,12 @@ import { useServices } from '../../../services/ServicesContext';
 import { UserFacingError } from '../../../utils/UserFacingError';
 import { useLimitedMutation } from '../../subscription/hooks/useLimitedMutation';
 import { listDates } from '../utils/todoDays';
-import { getRepeatRange, hasPastAlert, toTodoFields, type TodoFormValues } from '../utils/todoForm';
+import {
+  getRepeatRange,
+  hasPastAlert,
+  convertToTodoFields,
+  type TodoFormValues,
+} from '../utils/todoForm';
 import { useRequestAlertPermission } from './useAlertPermission';
 
 interface TodoAddition {
@@ -60,7 +65,7 @@ export function useAddTodos(tripId: string): DatabaseMutation<TodoAddition, Todo
         return [];
       }
       const todos = listDates(getRepeatRange(values)).map((dayDate, index) => ({
-        ...toTodoFields(values),
+        ...convertToTodoFields(values),
         id: index === 0 ? todoId : createId(),
         tripId,
         dayDate,

@@ -8,8 +8,8 @@ import { TodoDetailsSheet } from '../components/TodoDetailsSheet';
 import { TodoFormSheet } from '../components/TodoFormSheet';
 import {
   createFormValues,
-  toFormValues,
-  toTodoFields,
+  convertToTodoFormValues,
+  convertToTodoFields,
   type TodoFormValues,
 } from '../utils/todoForm';
 import { useAddTodos, useDeleteTodo, useUpdateTodo } from './useTodoMutations';
@@ -60,7 +60,7 @@ export function useTodoSheets({ trip, isReadOnly, onSaved }: TodoSheetsOptions):
         onSaved(values.dayDate);
       }
       if (todo) {
-        updateTodo({ todo, changes: toTodoFields(values) }, handleSaved);
+        updateTodo({ todo, changes: convertToTodoFields(values) }, handleSaved);
       } else {
         addTodos({ todoId, values }, handleSaved);
       }
@@ -93,7 +93,7 @@ export function useTodoSheets({ trip, isReadOnly, onSaved }: TodoSheetsOptions):
     openNewTodo: dayDate =>
       pushSheet({ todoId: createId(), todo: null, initialValues: createFormValues(dayDate) }),
     openTodo: useLatestCallback((todo: TodoWithWaypoint) =>
-      pushSheet({ todoId: todo.id, todo, initialValues: toFormValues(todo) }),
+      pushSheet({ todoId: todo.id, todo, initialValues: convertToTodoFormValues(todo) }),
     ),
     sheets: openSheets.map(renderSheet),
   };

@@ -49,7 +49,7 @@ function isDeepEqual(left: unknown, right: unknown): boolean {
   return JSON.stringify(left) === JSON.stringify(right);
 }
 
-function toSortKey({ date, time }: WallClockTime): string {
+function getSortKey({ date, time }: WallClockTime): string {
   return `${date}T${time}`;
 }
 
@@ -62,7 +62,7 @@ function getCurrentTime(clock: Clock): CurrentTime {
 /** The second condition holds in the hour that repeats when daylight saving ends. */
 function isDue(record: ScheduledAlert, now: CurrentTime): boolean {
   return (
-    toSortKey(record) <= toSortKey(now) ||
+    getSortKey(record) <= getSortKey(now) ||
     (record.timestamp <= now.timestamp && getTimestamp(record, now.timeZone) <= now.timestamp)
   );
 }
@@ -93,9 +93,9 @@ function listUpcomingAlerts(
   delivered: readonly ScheduledAlert[],
   now: CurrentTime,
 ): UpcomingAlert[] {
-  const deliveredTimes = new Map(delivered.map(record => [record.todoId, toSortKey(record)]));
+  const deliveredTimes = new Map(delivered.map(record => [record.todoId, getSortKey(record)]));
   return listTodoAlertsAfter(database, now, MAX_TODO_ALERT_COUNT + 1 + delivered.length)
-    .filter(alert => deliveredTimes.get(alert.todoId) !== toSortKey(alert))
+    .filter(alert => deliveredTimes.get(alert.todoId) !== getSortKey(alert))
     .map(alert => ({ ...alert, timestamp: getTimestamp(alert, now.timeZone) }))
     .filter(alert => alert.timestamp > now.timestamp);
 }

@@ -58,13 +58,13 @@ export function createFormValues(dayDate: IsoDate): TodoFormValues {
   };
 }
 
-export function toFormValues(todo: TodoWithWaypoint): TodoFormValues {
+export function convertToTodoFormValues(todo: TodoWithWaypoint): TodoFormValues {
   const { title, dayDate, time, alertEnabled, status, waypointId: id, waypointName: name } = todo;
   const waypoint = id !== null && name !== null ? { id, name } : null;
   return { title, dayDate, time, waypoint, alertEnabled, status, repeatEndDate: null };
 }
 
-export function toTodoFields(
+export function convertToTodoFields(
   values: TodoFormValues,
 ): Omit<TodoItem, 'id' | 'tripId' | 'updatedAt'> {
   const { title, dayDate, time, alertEnabled, status, waypoint } = values;

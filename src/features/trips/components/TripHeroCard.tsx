@@ -19,7 +19,7 @@ export function TripHeroCard(props: TripItemProps): ReactNode {
   const { trip, today } = props;
   const styles = useStyles();
   const { formatDateRange, formatNumber } = useFormatters();
-  const isUnderway = isWithinRange(trip, today);
+  const isInProgress = isWithinRange(trip, today);
 
   return (
     <SwipeableTrip {...props} style={styles.card} contentStyle={styles.content}>
@@ -27,7 +27,7 @@ export function TripHeroCard(props: TripItemProps): ReactNode {
         <TripCover trip={trip} style={StyleSheet.absoluteFill} />
         <PhotoScrim />
         <View style={styles.status}>
-          <Icon icon={isUnderway ? Footprints : CalendarDays} color="primary" size={16} />
+          <Icon icon={isInProgress ? Footprints : CalendarDays} color="primary" size={16} />
           <Text variant="detailStrong">{formatTripStatus(trip, today)}</Text>
         </View>
         <Text variant="title" color="onPrimary" numberOfLines={2}>
@@ -36,7 +36,7 @@ export function TripHeroCard(props: TripItemProps): ReactNode {
         <Text variant="detail" color="onPrimary">
           {formatDateRange(trip, today)}
         </Text>
-        {isUnderway && <TripProgress trip={trip} today={today} />}
+        {isInProgress && <TripProgress trip={trip} today={today} />}
       </View>
       <View style={styles.statistics}>
         <View style={styles.count}>

@@ -1,8 +1,8 @@
 import { buildGearItem } from '../../../../../dev/fixtures/records';
-import { applyGearFormValues, gearFormSchema, toGearFormValues } from '../gearForm';
+import { applyGearFormValues, gearFormSchema, convertToGearFormValues } from '../gearForm';
 
 const item = buildGearItem({ weightGrams: 369.96127678125 });
-const values = toGearFormValues(item, 'g');
+const values = convertToGearFormValues(item, 'g');
 
 test.each(['1.5', '1,5'])('reads the weight %s kg as 1,500 g', weight => {
   expect(applyGearFormValues(item, { ...values, weight, weightUnit: 'kg' }).weightGrams).toBe(1500);

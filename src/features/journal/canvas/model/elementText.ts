@@ -48,9 +48,9 @@ export function setElementText(
   text: string,
   lineSpacing: number,
 ): CanvasElement {
-  const fitted = fitElement(replaceText(element, text), lineSpacing);
-  if (fitted.height <= element.height) {
-    return fitted;
+  const fittedElement = fitElement(replaceText(element, text), lineSpacing);
+  if (fittedElement.height <= element.height) {
+    return fittedElement;
   }
   const fullWidthFrame = {
     x: PAGE_MARGIN,
@@ -58,10 +58,12 @@ export function setElementText(
     height: 0,
     rotation: 0,
   };
-  const isTooTall = fitted.kind !== 'image' && fitted.height > PAGE_RECT.height;
-  const sized = isTooTall ? fitElement({ ...fitted, ...fullWidthFrame }, lineSpacing) : fitted;
-  const maxY = Math.max(PAGE_RECT.height - PAGE_MARGIN - sized.height, 0);
-  return { ...sized, y: Math.min(sized.y, maxY) };
+  const isTooTall = fittedElement.kind !== 'image' && fittedElement.height > PAGE_RECT.height;
+  const resizedElement = isTooTall
+    ? fitElement({ ...fittedElement, ...fullWidthFrame }, lineSpacing)
+    : fittedElement;
+  const maxY = Math.max(PAGE_RECT.height - PAGE_MARGIN - resizedElement.height, 0);
+  return { ...resizedElement, y: Math.min(resizedElement.y, maxY) };
 }
 
 export function createTextFormSchema(

@@ -23,7 +23,7 @@ export function RouteImportFooter({
 }: RouteImportFooterProps): ReactNode {
   const { formatCount } = useFormatters();
   const { newWaypoints, newTrack, orderingTrail } = routeImport;
-  const hasRoom = allowedCount > 0;
+  const hasRemainingQuota = allowedCount > 0;
 
   function getActionLabel(): string | null {
     if (newWaypoints.length > 0) {
@@ -42,9 +42,15 @@ export function RouteImportFooter({
         <Banner
           tone="primary"
           icon={Lock}
-          title={hasRoom ? `Choose up to ${allowedCount}, or upgrade` : 'Upgrade to add more'}
+          title={
+            hasRemainingQuota ? `Choose up to ${allowedCount}, or upgrade` : 'Upgrade to add more'
+          }
           message={LIMIT_DESCRIPTIONS.waypoints}
-          action={hasRoom ? { label: `Keep ${allowedCount}`, onPress: onTrimSelection } : undefined}
+          action={
+            hasRemainingQuota
+              ? { label: `Keep ${allowedCount}`, onPress: onTrimSelection }
+              : undefined
+          }
         />
       )}
       <Button

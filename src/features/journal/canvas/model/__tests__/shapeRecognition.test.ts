@@ -21,7 +21,7 @@ function buildArc(degrees: number, getRadius = (_fraction: number) => 0.5) {
 }
 
 /** Traces `outline` as a finger does: at any size and angle, with a slow wobble and a fast tremor. */
-function traceByHand(outline: Point[], [minSize, maxSize]: number[], getRandom: Random) {
+function simulateStroke(outline: Point[], [minSize, maxSize]: number[], getRandom: Random) {
   const width = minSize + (maxSize - minSize) * getRandom();
   const height = width * (0.55 + 0.45 * getRandom());
   const [rotation, phase] = [360 * getRandom(), 7 * getRandom()];
@@ -29,15 +29,15 @@ function traceByHand(outline: Point[], [minSize, maxSize]: number[], getRandom: 
     outline.map(({ x, y }) => rotatePoint({ x: x * width, y: y * height }, rotation)),
     3,
   );
-  const wobblingPoints = points.map(({ x, y }, index) => ({
+  const perturbedPoints = points.map(({ x, y }, index) => ({
     x: x + 0.015 * width * Math.sin(phase + (9 * index) / points.length),
     y: y + 0.015 * width * Math.cos(phase + (13 * index) / points.length),
   }));
-  return addJitter(wobblingPoints, 1, getRandom);
+  return addJitter(perturbedPoints, 1, getRandom);
 }
 
 /** Starts anywhere on the closed `outline`, and stops a little before or after that point. */
-function varyEnds(outline: Point[], getRandom: Random) {
+function randomizeEndpoints(outline: Point[], getRandom: Random) {
   const points = resamplePoints(outline, 0.01);
   const startIndex = Math.floor(points.length * getRandom());
   const pointCount = Math.round(points.length * (0.97 + 0.1 * getRandom()));
@@ -64,7 +64,7 @@ function recognizeStrokes(buildStroke: (getRandom: Random) => Point[]) {
 
 test('recognizes at least 95% of noisy lines', () => {
   const names = recognizeStrokes(getRandom =>
-    traceByHand(parsePoints('0,0 1,0'), [60, 300], getRandom),
+    simulateStroke(parsePoints('0,0 1,0'), [60, 300], getRandom),
   );
 
   expect(names.filter(name => name === 'line').length).toBeGreaterThanOrEqual(0.95 * STROKE_COUNT);
@@ -76,7 +76,7 @@ test.each([
   ['triangle', parsePoints('0,1 0.4,0 1,1 0,1')],
 ])('recognizes at least 95%% of noisy %ss', (expectedName, outline) => {
   const names = recognizeStrokes(getRandom =>
-    traceByHand(varyEnds(outline, getRandom), [60, 260], getRandom),
+    simulateStroke(randomizeEndpoints(outline, getRandom), [60, 260], getRandom),
   );
 
   expect(names.filter(name => name === expectedName).length).toBeGreaterThanOrEqual(
@@ -89,13 +89,13 @@ test.each([
   ['l', parsePoints('0,0 1,0')],
   ['delta', parsePoints('0,1 0.5,0 1,1 0,1')],
 ])('never converts a letter-sized %s', (_name, outline) => {
-  expect(recognizeStrokes(getRandom => traceByHand(outline, [8, 34], getRandom))).toEqual([]);
+  expect(recognizeStrokes(getRandom => simulateStroke(outline, [8, 34], getRandom))).toEqual([]);
 });
 
 test('never converts a letter-sized scribble', () => {
   const names = recognizeStrokes(getRandom => {
     const outline = sampleCurve(6, () => ({ x: getRandom(), y: getRandom() }));
-    return traceByHand(outline, [8, 40], getRandom);
+    return simulateStroke(outline, [8, 40], getRandom);
   });
 
   expect(names).toEqual([]);
@@ -116,7 +116,7 @@ test.each([
   ['figure eight', parsePoints('0,0 1,1 1,0 0,1 0,0')],
   ['flower', buildArc(360, fraction => 0.4 + 0.1 * Math.cos(10 * Math.PI * fraction))],
 ])('never converts a large %s', (_name, outline) => {
-  expect(recognizeStrokes(getRandom => traceByHand(outline, [60, 260], getRandom))).toEqual([]);
+  expect(recognizeStrokes(getRandom => simulateStroke(outline, [60, 260], getRandom))).toEqual([]);
 });
 
 test('makes a slightly tilted rectangle upright', () => {
