@@ -9,7 +9,8 @@ interface Fixtures {
 }
 
 // Chromium logs every 4xx reply, including refusals that the app handles.
-const HANDLED_REFUSAL = /^Failed to load resource: the server responded with a status of 4/;
+const HANDLED_HTTP_ERROR_PATTERN =
+  /^Failed to load resource: the server responded with a status of 4/;
 
 /** Provides `app`, and fails the test on any console error. */
 export const test = base.extend<Fixtures>({
@@ -18,11 +19,11 @@ export const test = base.extend<Fixtures>({
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.stack ?? error.message));
     page.on('console', message => {
-      const isRefusal =
+      const isHandledHttpError =
         apiUrl !== null &&
         message.location().url.startsWith(apiUrl) &&
-        HANDLED_REFUSAL.test(message.text());
-      if (message.type() === 'error' && !isRefusal) {
+        HANDLED_HTTP_ERROR_PATTERN.test(message.text());
+      if (message.type() === 'error' && !isHandledHttpError) {
         errors.push(message.text());
       }
     });
