@@ -12,7 +12,7 @@ import { useFormatters } from '../../src/hooks/useFormatters';
 import type { DateTimePickerProps } from '../../src/services/dateTimePicker';
 import { createStyles } from '../../src/theme/createStyles';
 import { opacities, radii, spacing } from '../../src/theme/tokens';
-import { addDays, toUtcDate, type IsoDate } from '../../src/utils/dates';
+import { addDays, convertToUtcDate, type IsoDate } from '../../src/utils/dates';
 
 const INPUTS = {
   date: { label: 'YYYY-MM-DD', schema: z.iso.date() },
@@ -33,7 +33,7 @@ function MonthGrid({ selectedDate, minimumDate = '', onSelect }: MonthGridProps)
   const styles = useStyles();
   const { formatDate } = useFormatters();
   const monthStart = getMonthStart(selectedDate);
-  const gridStart = addDays(monthStart, -toUtcDate(monthStart).getUTCDay());
+  const gridStart = addDays(monthStart, -convertToUtcDate(monthStart).getUTCDay());
   const dates = Array.from({ length: 42 }, (_, index) => addDays(gridStart, index));
 
   return (

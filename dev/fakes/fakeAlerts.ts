@@ -33,7 +33,7 @@ export function createFakeAlerts(device: FakeDevice, clock: Clock, links: Links)
     return store.getState().pending.filter(alert => alert.id !== alertId);
   }
 
-  function toPermission(status: AlertPermission['status']): AlertPermission {
+  function convertToPermission(status: AlertPermission['status']): AlertPermission {
     return { status, hasExactTiming: getPermission(device, 'exactAlarms') === 'granted' };
   }
 
@@ -51,8 +51,8 @@ export function createFakeAlerts(device: FakeDevice, clock: Clock, links: Links)
     store,
     tapAlert: taps.emit,
     addTapListener: taps.subscribe,
-    getPermission: async () => toPermission(getPermission(device, 'notifications')),
-    requestPermission: async () => toPermission(requestPermission(device, 'notifications')),
+    getPermission: async () => convertToPermission(getPermission(device, 'notifications')),
+    requestPermission: async () => convertToPermission(requestPermission(device, 'notifications')),
     openExactTimingSettings: () => links.openUrl('alarm-settings:'),
     listPendingIds: async () => store.getState().pending.map(alert => alert.id),
     async scheduleAlert(alert) {

@@ -1,4 +1,4 @@
-export interface FileTransferRequest {
+interface FileTransferRequest {
   /** Relative to the backend's address. */
   url: string;
   /** The absolute path of the file to send or to write. */

@@ -1,6 +1,6 @@
 import type { Coordinates } from '../utils/geodesy';
 
-export type LocationResult =
+type LocationResult =
   | { status: 'found'; coordinates: Coordinates }
   | { status: 'denied' }
   /** There was no fix in time, location is off, or Android allows only an approximate one. */

@@ -12,27 +12,31 @@ export interface DateRange {
 }
 
 /** Represents `date` and `time` in UTC, so that no arithmetic depends on the device's zone. */
-export function toUtcDate(date: IsoDate, time: IsoTime = '00:00'): Date {
+export function convertToUtcDate(date: IsoDate, time: IsoTime = '00:00'): Date {
   return new Date(`${date}T${time}:00Z`);
 }
 
 /** Returns the calendar date of `utcDate` in UTC. */
-export function toIsoDate(utcDate: Date): IsoDate {
+export function convertToIsoDate(utcDate: Date): IsoDate {
   return utcDate.toISOString().slice(0, 10);
 }
 
 /** Returns the time of `utcDate` in UTC. */
-export function toIsoTime(utcDate: Date): IsoTime {
+export function convertToIsoTime(utcDate: Date): IsoTime {
   return utcDate.toISOString().slice(11, 16);
 }
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(new Date(toUtcDate(date).getTime() + dayCount * millisecondsInDay));
+  return convertToIsoDate(
+    new Date(convertToUtcDate(date).getTime() + dayCount * millisecondsInDay),
+  );
 }
 
 /** Returns the number of days from `fromDate` to `toDate`, negative when `toDate` is earlier. */
 export function countDaysBetween(fromDate: IsoDate, toDate: IsoDate): number {
-  return (toUtcDate(toDate).getTime() - toUtcDate(fromDate).getTime()) / millisecondsInDay;
+  return (
+    (convertToUtcDate(toDate).getTime() - convertToUtcDate(fromDate).getTime()) / millisecondsInDay
+  );
 }
 
 /** Returns the number of days in `range`, counting both ends. */

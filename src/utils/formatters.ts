@@ -1,4 +1,4 @@
-import { toUtcDate, type DateRange, type IsoDate, type IsoTime } from './dates';
+import { convertToUtcDate, type DateRange, type IsoDate, type IsoTime } from './dates';
 import {
   GRAMS_PER_UNIT,
   LENGTH_UNITS,
@@ -77,7 +77,7 @@ export function createFormatters(options: FormatOptions): Formatters {
   );
 
   function formatDate(date: IsoDate, style: DateStyle): string {
-    return getDateTimeFormat(DATE_STYLES[style]).format(toUtcDate(date));
+    return getDateTimeFormat(DATE_STYLES[style]).format(convertToUtcDate(date));
   }
 
   // Hermes has no `Intl.DateTimeFormat.prototype.formatRange`.
@@ -134,7 +134,7 @@ export function createFormatters(options: FormatOptions): Formatters {
     formatTime: time =>
       uses24HourClock
         ? time
-        : getDateTimeFormat(TWELVE_HOUR_STYLE).format(toUtcDate('2000-01-01', time)),
+        : getDateTimeFormat(TWELVE_HOUR_STYLE).format(convertToUtcDate('2000-01-01', time)),
     formatNumber,
     formatCount: (count, singular, plural = `${singular}s`) =>
       `${formatNumber(count)} ${count === 1 ? singular : plural}`,

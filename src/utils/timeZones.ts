@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Clock } from '../services/clock';
-import { toUtcDate, type IsoDate, type IsoTime } from './dates';
+import { convertToUtcDate, type IsoDate, type IsoTime } from './dates';
 
 // Hermes keeps the previous zone in `Date` until a restart, so every conversion names its zone.
 
@@ -39,7 +39,7 @@ export function getWallClockTime(timestamp: number, timeZone: string): WallClock
 
 function getOffsetMs(timestamp: number, timeZone: string): number {
   const { date, time } = getWallClockTime(timestamp, timeZone);
-  return toUtcDate(date, time).getTime() - timestamp;
+  return convertToUtcDate(date, time).getTime() - timestamp;
 }
 
 /**
@@ -47,7 +47,7 @@ function getOffsetMs(timestamp: number, timeZone: string): number {
  * gives its first occurrence; a time that daylight saving skips is moved forward by the gap.
  */
 export function getTimestamp({ date, time }: WallClockTime, timeZone: string): number {
-  const utcTimestamp = toUtcDate(date, time).getTime();
+  const utcTimestamp = convertToUtcDate(date, time).getTime();
   const previousOffsetMs = getOffsetMs(utcTimestamp - millisecondsInDay, timeZone);
   const nextOffsetMs = getOffsetMs(utcTimestamp + millisecondsInDay, timeZone);
   const validOffsetMs = [previousOffsetMs, nextOffsetMs].find(

@@ -32,10 +32,10 @@ export function createBrowserImageProcessor(files: FakeFiles): ImageProcessor {
     const context = createContext({ width, height });
     context.setTransform(new DOMMatrix().translate(width / 2, height / 2).multiply(transform));
     context.drawImage(source, -size.width / 2, -size.height / 2, size.width, size.height);
-    return toBitmap(context);
+    return convertToBitmap(context);
   }
 
-  function toBitmap(context: OffscreenCanvasRenderingContext2D): Bitmap {
+  function convertToBitmap(context: OffscreenCanvasRenderingContext2D): Bitmap {
     const { canvas } = context;
     const { width, height } = canvas;
     return {
@@ -62,7 +62,7 @@ export function createBrowserImageProcessor(files: FakeFiles): ImageProcessor {
     async createBitmap(pixels) {
       const context = createContext(pixels);
       context.putImageData(new ImageData(pixels.bytes, pixels.width), 0, 0);
-      return toBitmap(context);
+      return convertToBitmap(context);
     },
   };
 }

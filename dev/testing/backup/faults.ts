@@ -5,7 +5,7 @@ import type { TestServices } from '../createTestServices';
  * `lostRequest` fails before the server acts and `lostResponse` after it. `appStop` completes one
  * asynchronous step and runs no further code, as when the system kills the app.
  */
-export type Fault = 'lostRequest' | 'lostResponse' | 'fileFailure' | 'databaseFailure' | 'appStop';
+type Fault = 'lostRequest' | 'lostResponse' | 'fileFailure' | 'databaseFailure' | 'appStop';
 
 type RunWithFault = (
   phone: TestServices,

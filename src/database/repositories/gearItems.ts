@@ -28,7 +28,7 @@ type GearValues = [
 ];
 
 /** Every tick reads the list again, and Drizzle's general row mapper takes most of that time. */
-function toGearItem(values: unknown[]): GearItem {
+function convertToGearItem(values: unknown[]): GearItem {
   const [
     id,
     tripId,
@@ -67,7 +67,7 @@ export function listGearItems(database: Database, tripId: string): GearItem[] {
     .where(eq(gearItems.tripId, tripId))
     .orderBy(gearItems.requiredDate, gearItems.category, sql`${gearItems.name} COLLATE NOCASE`)
     .values()
-    .map(toGearItem);
+    .map(convertToGearItem);
 }
 
 /** Returns the trips other than `targetTripId` that have gear, latest start first. */

@@ -4,10 +4,10 @@ import { countRows, insertRows } from '../rows';
 import { todoItems } from '../schema/todoItems';
 import { waypoints, type Waypoint } from '../schema/waypoints';
 
-export type NewWaypoint = Omit<Waypoint, 'tripId' | 'order' | 'visited'> &
+type NewWaypoint = Omit<Waypoint, 'tripId' | 'order' | 'visited'> &
   Partial<Pick<Waypoint, 'visited'>>;
 
-export type WaypointChanges = Partial<Pick<Waypoint, 'name' | 'note' | 'visited'>>;
+type WaypointChanges = Partial<Pick<Waypoint, 'name' | 'note' | 'visited'>>;
 
 /** What `restoreWaypoint` needs to undo a deletion. */
 export interface DeletedWaypoint {

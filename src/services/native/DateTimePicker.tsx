@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { PickerDialog } from '../../components/modals/PickerDialog';
 import { useTheme } from '../../theme/ThemeContext';
-import { toIsoDate, toIsoTime, toUtcDate } from '../../utils/dates';
+import { convertToIsoDate, convertToIsoTime, convertToUtcDate } from '../../utils/dates';
 import type { DateTimePickerProps } from '../dateTimePicker';
 
 // The pickers run in UTC, so that neither the device's zone nor daylight saving shifts a value.
@@ -12,11 +12,11 @@ const TIME_ZONE = 'UTC';
 type Mode = DateTimePickerProps['mode'];
 
 function parseValue(mode: Mode, value: string): Date {
-  return mode === 'date' ? toUtcDate(value, '12:00') : toUtcDate('2000-01-01', value);
+  return mode === 'date' ? convertToUtcDate(value, '12:00') : convertToUtcDate('2000-01-01', value);
 }
 
 function formatValue(mode: Mode, date: Date): string {
-  return mode === 'date' ? toIsoDate(date) : toIsoTime(date);
+  return mode === 'date' ? convertToIsoDate(date) : convertToIsoTime(date);
 }
 
 function AndroidPicker({
@@ -61,7 +61,7 @@ function IosPicker({
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={selectedDate}
-        minimumDate={minimumDate ? toUtcDate(minimumDate) : undefined}
+        minimumDate={minimumDate ? convertToUtcDate(minimumDate) : undefined}
         timeZoneName={TIME_ZONE}
         accentColor={colors.primaryFill}
         themeVariant={colorScheme}

@@ -28,7 +28,7 @@ const PERMISSION_STATUSES: Record<AuthorizationStatus, AlertPermission['status']
   [AuthorizationStatus.PROVISIONAL]: 'granted',
 };
 
-async function toPermission(settings: NotificationSettings): Promise<AlertPermission> {
+async function convertToPermission(settings: NotificationSettings): Promise<AlertPermission> {
   // Android can block the channel while the app as a whole stays authorized.
   const isChannelBlocked = await notifee.isChannelBlocked(CHANNEL.id);
   return {
@@ -92,8 +92,8 @@ export function createAlerts(crashReporter: CrashReporter): Alerts {
   );
 
   return {
-    getPermission: async () => toPermission(await notifee.getNotificationSettings()),
-    requestPermission: async () => toPermission(await notifee.requestPermission()),
+    getPermission: async () => convertToPermission(await notifee.getNotificationSettings()),
+    requestPermission: async () => convertToPermission(await notifee.requestPermission()),
     openExactTimingSettings: () => notifee.openAlarmPermissionSettings(),
     listPendingIds: () => notifee.getTriggerNotificationIds(),
     scheduleAlert,

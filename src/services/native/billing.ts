@@ -11,7 +11,7 @@ import {
 } from '../billing';
 import type { CredentialStore } from '../credentialStore';
 
-function toGrant(account: Account): EntitlementGrant {
+function convertToGrant(account: Account): EntitlementGrant {
   return { entitlement: account.entitlement, expiresAt: account.entitlementExpiresAt };
 }
 
@@ -43,7 +43,7 @@ export function createBilling(
   }
 
   async function fetchGrant(): Promise<EntitlementGrant> {
-    return toGrant(await requestAccount(fetchAccount));
+    return convertToGrant(await requestAccount(fetchAccount));
   }
 
   return {
@@ -63,7 +63,7 @@ export function createBilling(
       if (level !== 'trial') {
         throw new Error(`level must be trial while no paid level is on sale, received ${level}`);
       }
-      return { status: 'completed', grant: toGrant(await requestAccount(startTrial)) };
+      return { status: 'completed', grant: convertToGrant(await requestAccount(startTrial)) };
     },
     restore: fetchGrant,
     currentEntitlement: fetchGrant,

@@ -2,7 +2,7 @@ import { addEventListener, configure, type NetInfoState } from '@react-native-co
 import { createEmitter } from '../../utils/createEmitter';
 import type { ConnectionType, Connectivity } from '../connectivity';
 
-function toConnectionType(state: NetInfoState): ConnectionType {
+function convertToConnectionType(state: NetInfoState): ConnectionType {
   if (state.isConnected === false) {
     return 'offline';
   }
@@ -17,7 +17,7 @@ export function createConnectivity(): Connectivity {
   // The default reachability test polls a third-party host.
   configure({ reachabilityShouldRun: () => false });
   addEventListener(state => {
-    const nextType = toConnectionType(state);
+    const nextType = convertToConnectionType(state);
     if (nextType !== connectionType) {
       connectionType = nextType;
       changes.emit();

@@ -51,7 +51,7 @@ function createAndroidPermissionMethods(): PermissionMethods {
   };
 }
 
-function toContact(contact: NativeContact): Contact {
+function convertToContact(contact: NativeContact): Contact {
   // Only Android supplies `displayName`.
   const fullName = [contact.givenName, contact.familyName].filter(Boolean).join(' ');
   return {
@@ -66,6 +66,6 @@ export function createContacts(): Contacts {
     ...(Platform.OS === 'android'
       ? createAndroidPermissionMethods()
       : createIosPermissionMethods()),
-    listContacts: async () => (await NativeContacts.getAllWithoutPhotos()).map(toContact),
+    listContacts: async () => (await NativeContacts.getAllWithoutPhotos()).map(convertToContact),
   };
 }

@@ -1,6 +1,6 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
 import type { DocumentPicker } from '../documentPicker';
-import { toFilePath } from './fileUris';
+import { convertToFilePath } from './fileUris';
 
 /** Android's `content://` URIs cannot be read as files. Each copy gets its own directory. */
 async function copyToCache(uri: string): Promise<string> {
@@ -11,7 +11,7 @@ async function copyToCache(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   }
-  return toFilePath(copy.localUri);
+  return convertToFilePath(copy.localUri);
 }
 
 export const documentPicker: DocumentPicker = {

@@ -1,7 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { AxiosError, CanceledError, type AxiosInstance, type AxiosResponse } from 'axios';
 import type { FileTransfer } from '../fileTransfer';
-import { toFileUri } from './fileUris';
+import { convertToFileUri } from './fileUris';
 
 // Android applies the timeout to the whole request, and a photo is slow on a weak signal.
 const UPLOAD_TIMEOUT_MS = 300_000;
@@ -26,7 +26,7 @@ export function createFileTransfer(httpClient: AxiosInstance): FileTransfer {
       // React Native's XMLHttpRequest reads a `{ uri }` body from disk; axios must not serialize it.
       const response = await httpClient.put<unknown>(
         url,
-        { uri: toFileUri(path) },
+        { uri: convertToFileUri(path) },
         { headers, signal, timeout: UPLOAD_TIMEOUT_MS, transformRequest: body => body },
       );
       return response.data;

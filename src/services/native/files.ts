@@ -1,7 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { toByteArray } from 'base64-js';
 import type { Files } from '../files';
-import { toFileUri } from './fileUris';
+import { convertToFileUri } from './fileUris';
 
 async function remove(path: string): Promise<void> {
   if (await fs.exists(path)) {
@@ -18,7 +18,7 @@ async function prepareDestination(path: string): Promise<void> {
 export const files: Files = {
   getDocumentPath: relativePath => `${fs.DocumentDirectoryPath}/${relativePath}`,
   getCachePath: relativePath => `${fs.CachesDirectoryPath}/${relativePath}`,
-  getUri: toFileUri,
+  getUri: convertToFileUri,
   exists: path => fs.exists(path),
   getSize: async path => (await fs.stat(path)).size,
   getFreeBytes: async () => (await fs.getFSInfo()).freeSpace,

@@ -4,13 +4,13 @@ import type { Bitmap, ImageProcessor } from '../imageProcessor';
 
 // Images are left to the garbage collector, which knows their native size. `dispose` is unsafe:
 // on Android, resizing to the same size returns an image that shares its source's bitmap.
-function toBitmap(image: Image): Bitmap {
+function convertToBitmap(image: Image): Bitmap {
   return {
     width: image.width,
     height: image.height,
-    resize: async ({ width, height }) => toBitmap(await image.resizeAsync(width, height)),
-    rotate: async degrees => toBitmap(await image.rotateAsync(degrees)),
-    mirror: async () => toBitmap(await image.mirrorHorizontallyAsync()),
+    resize: async ({ width, height }) => convertToBitmap(await image.resizeAsync(width, height)),
+    rotate: async degrees => convertToBitmap(await image.rotateAsync(degrees)),
+    mirror: async () => convertToBitmap(await image.mirrorHorizontallyAsync()),
     async readPixels() {
       const { buffer, width, height, pixelFormat } = await image.toRawPixelDataAsync();
       return { bytes: new Uint8ClampedArray(buffer), width, height, channelOrder: pixelFormat };
@@ -22,10 +22,10 @@ function toBitmap(image: Image): Bitmap {
 export const imageProcessor: ImageProcessor = {
   // UIImage honours the EXIF orientation when it draws; Android's BitmapFactory ignores it.
   isOrientationAutomatic: Platform.OS === 'ios',
-  decodeFile: async path => toBitmap(await Images.loadFromFileAsync(path)),
+  decodeFile: async path => convertToBitmap(await Images.loadFromFileAsync(path)),
   async createBitmap({ bytes, width, height, channelOrder }) {
     const pixelFormat = channelOrder as PixelFormat;
-    return toBitmap(
+    return convertToBitmap(
       await Images.loadFromRawPixelDataAsync({ buffer: bytes.buffer, width, height, pixelFormat }),
     );
   },

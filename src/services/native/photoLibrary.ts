@@ -1,6 +1,6 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { PhotoLibrary } from '../photoLibrary';
-import { toFilePath } from './fileUris';
+import { convertToFilePath } from './fileUris';
 
 export const photoLibrary: PhotoLibrary = {
   async pickPhoto(maxLengthPx) {
@@ -19,6 +19,6 @@ export const photoLibrary: PhotoLibrary = {
     if (uri === undefined) {
       throw new Error(`launchImageLibrary returned no photo: ${errorCode}, ${errorMessage}`);
     }
-    return toFilePath(uri);
+    return convertToFilePath(uri);
   },
 };

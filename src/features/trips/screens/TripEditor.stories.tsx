@@ -1,10 +1,10 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { buildTrip, TODAY } from '../../../../dev/fixtures/records';
 import { createCallbacks } from '../../../../dev/fixtures/storyHelpers';
-import { buildNewTripValues, toTripFormValues } from '../utils/tripForm';
+import { buildNewTripValues, convertToTripFormValues } from '../utils/tripForm';
 import { TripEditorScreenView } from './TripEditorScreen.view';
 
-const initialValues = toTripFormValues({ ...buildTrip(), coverPath: null });
+const initialValues = convertToTripFormValues({ ...buildTrip(), coverPath: null });
 
 const meta = {
   title: 'Trips/Editor',

@@ -9,7 +9,11 @@ import { useCoverPhotoPicker } from '../hooks/useCoverPhotoPicker';
 import { useSaveTrip } from '../hooks/useSaveTrip';
 import { useStartDateShiftOffer } from '../hooks/useStartDateShiftOffer';
 import { useOptionalTrip } from '../hooks/useTripQueries';
-import { buildNewTripValues, toTripFormValues, type TripFormValues } from '../utils/tripForm';
+import {
+  buildNewTripValues,
+  convertToTripFormValues,
+  type TripFormValues,
+} from '../utils/tripForm';
 import { TripEditorScreenView } from './TripEditorScreen.view';
 
 export function TripEditorScreen({ navigation, route }: RootScreenProps<'TripEditor'>): ReactNode {
@@ -48,7 +52,7 @@ export function TripEditorScreen({ navigation, route }: RootScreenProps<'TripEdi
   return (
     <TripEditorScreenView
       title={isNewTrip ? 'New trip' : 'Edit trip'}
-      initialValues={trip ? toTripFormValues(trip) : buildNewTripValues(today)}
+      initialValues={trip ? convertToTripFormValues(trip) : buildNewTripValues(today)}
       isPickingPhoto={isPicking}
       onPickPhoto={pickPhoto}
       isReadOnly={isReadOnly}

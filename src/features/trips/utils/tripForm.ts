@@ -40,7 +40,7 @@ export function buildNewTripValues(today: IsoDate): TripFormValues {
   };
 }
 
-export function toTripFormValues(trip: TripWithCover): TripFormValues {
+export function convertToTripFormValues(trip: TripWithCover): TripFormValues {
   const { name, startDate, endDate, notes, coverName, coverMediaId, coverPath } = trip;
   const coverPhoto = coverMediaId && coverPath ? { id: coverMediaId, localPath: coverPath } : null;
   return { name, startDate, endDate, notes, coverName, coverPhoto };
