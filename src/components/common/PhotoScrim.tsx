@@ -6,6 +6,6 @@ import { photoColors } from '../../theme/tokens';
 export function PhotoScrim(): ReactNode {
   const { Gradient } = useServices();
   return (
-    <Gradient colors={[photoColors.transparent, photoColors.scrim]} locations={[0.35, 0.95]} />
+    <Gradient colors={[photoColors.transparent, photoColors.scrim]} locations={[0.25, 0.85]} />
   );
 }

@@ -1,5 +1,5 @@
 import { createStyles } from '../../theme/createStyles';
-import { radii, spacing } from '../../theme/tokens';
+import { radii, sizes, spacing } from '../../theme/tokens';
 
 export const useSheetStyles = createStyles(({ colors }) => ({
   background: {
@@ -23,7 +23,9 @@ export const useSheetStyles = createStyles(({ colors }) => ({
     paddingRight: 6,
     marginBottom: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, backgroundColor: colors.card },
+  footerSpace: { height: sizes.control },
   listContent: { flex: 1 },
 }));

@@ -1,10 +1,12 @@
 import BottomSheet, {
+  BottomSheetFooter,
   BottomSheetScrollView,
   BottomSheetTextInput,
   type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ComponentType, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs, spacing } from '../../theme/tokens';
@@ -29,6 +31,8 @@ interface SheetProps {
   layout?: 'content' | 'list';
   /** Buttons before the close button, such as delete. */
   headerActions?: ReactNode;
+  /** One button that stays visible while a tall form scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -41,6 +45,19 @@ export function SheetHandle(): ReactNode {
   return <View style={useSheetStyles().handle} />;
 }
 
+// The library takes the footer as a component, which would mount again if its identity changed.
+const FooterContext = createContext<ReactNode>(null);
+
+function SheetFooter(props: BottomSheetFooterProps): ReactNode {
+  const styles = useSheetStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={[styles.footer, { paddingBottom }]}>{use(FooterContext)}</View>
+    </BottomSheetFooter>
+  );
+}
+
 /**
  * A modal bottom sheet, open for as long as it is mounted. Its children render through a portal,
  * one render behind their parent, so a text field's state belongs inside them (`FormTextField`).
@@ -51,6 +68,7 @@ export function Sheet({
   hasUnsavedChanges = false,
   layout = 'content',
   headerActions,
+  footer,
   children,
 }: SheetProps): ReactNode {
   const styles = useSheetStyles();
@@ -80,36 +98,40 @@ export function Sheet({
   return (
     <Overlay label={title} onRequestClose={requestClose}>
       <Backdrop onPress={requestClose} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION_CONFIG}
-        enableDynamicSizing={!isList}
-        snapPoints={isList ? LIST_SNAP_POINTS : undefined}
-        topInset={insets.top + spacing.sm}
-        enablePanDownToClose={!hasUnsavedChanges}
-        keyboardBlurBehavior="restore"
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={onClose}
-      >
-        <TextInputContext value={SHEET_TEXT_INPUT}>
-          {isList ? (
-            <View style={[styles.listContent, { paddingBottom: insets.bottom }]}>
-              {header}
-              <View style={[styles.body, styles.listContent]}>{children}</View>
-            </View>
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              {header}
-              <View style={[styles.body, { paddingBottom: insets.bottom + spacing.md }]}>
-                {children}
+      <FooterContext value={footer}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          enableDynamicSizing={!isList}
+          snapPoints={isList ? LIST_SNAP_POINTS : undefined}
+          topInset={insets.top + spacing.sm}
+          enablePanDownToClose={!hasUnsavedChanges}
+          keyboardBlurBehavior="restore"
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          footerComponent={footer ? SheetFooter : undefined}
+          onClose={onClose}
+        >
+          <TextInputContext value={SHEET_TEXT_INPUT}>
+            {isList ? (
+              <View style={[styles.listContent, { paddingBottom: insets.bottom }]}>
+                {header}
+                <View style={[styles.body, styles.listContent]}>{children}</View>
               </View>
-            </BottomSheetScrollView>
-          )}
-        </TextInputContext>
-      </BottomSheet>
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                {header}
+                <View style={[styles.body, { paddingBottom: insets.bottom + spacing.md }]}>
+                  {children}
+                  {footer ? <View style={styles.footerSpace} /> : null}
+                </View>
+              </BottomSheetScrollView>
+            )}
+          </TextInputContext>
+        </BottomSheet>
+      </FooterContext>
     </Overlay>
   );
 }

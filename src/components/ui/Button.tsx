@@ -44,7 +44,10 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = FOREGROUND_COLORS[variant];
+  // A disabled primary button often says what is missing, so its label stays legible.
+  const isMuted = isDisabled && variant === 'primary';
+  const color = isMuted ? 'label' : FOREGROUND_COLORS[variant];
+  const disabledStyle = isMuted ? styles.muted : styles.disabled;
 
   return (
     <Touchable
@@ -52,7 +55,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.button, styles[size], styles[variant], isDisabled && styles.disabled, style]}
+      style={[styles.button, styles[size], styles[variant], isDisabled && disabledStyle, style]}
       pressedStyle={variant === 'primary' ? styles.primaryPressed : styles.pressed}
     >
       {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
@@ -94,6 +97,7 @@ const useStyles = createStyles(({ colors }) => ({
   link: { backgroundColor: 'transparent' },
   primaryPressed: { backgroundColor: colors.primaryFillPressed },
   pressed: { backgroundColor: colors.raised },
+  muted: { backgroundColor: colors.border },
   disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },
 }));

@@ -66,7 +66,7 @@ export function IntroScreenView({
             photoColors.transparent,
             photoColors.scrimStrong,
           ]}
-          locations={[0, 0.3, 0.42, 0.95]}
+          locations={[0, 0.26, 0.34, 0.92]}
         />
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.header}>

@@ -53,13 +53,15 @@ export function GearItemSheet({
           />
         )
       }
+      footer={
+        <Button
+          label={isNew ? 'Add to list' : 'Save'}
+          onPress={handleSubmit(values => onSave(applyGearFormValues(item, values)))}
+        />
+      }
       onClose={onClose}
     >
       <GearFormFields control={control} tripDates={tripDates} />
-      <Button
-        label={isNew ? 'Add to list' : 'Save'}
-        onPress={handleSubmit(values => onSave(applyGearFormValues(item, values)))}
-      />
     </Sheet>
   );
 }

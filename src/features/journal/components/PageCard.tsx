@@ -52,7 +52,7 @@ export const PageCard = memo(function PageCard({
         <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
           {canvas.title}
         </Text>
-        <Text variant="caption" color="muted" style={styles.details}>
+        <Text numberOfLines={1} variant="caption" color="muted" style={styles.details}>
           <Text variant="captionStrong" color="primary">
             {day}
           </Text>

@@ -9,6 +9,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
 import { COVER_NAMES, type CoverName } from '../../../database/schema/trips';
 import { createStyles } from '../../../theme/createStyles';
+import { useTheme } from '../../../theme/ThemeContext';
 import { radii, spacing } from '../../../theme/tokens';
 import type { TripFormValues } from '../utils/tripForm';
 import { TripCover } from './TripCover';
@@ -49,6 +50,7 @@ export interface CoverPickerProps {
 /** The built-in covers, then a tile that picks the hiker's own photo. */
 export function CoverPicker({ control, isPickingPhoto, onPickPhoto }: CoverPickerProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { field: coverName } = useController({ control, name: 'coverName' });
   const { field: coverPhoto } = useController({ control, name: 'coverPhoto' });
 
@@ -85,7 +87,11 @@ export function CoverPicker({ control, isPickingPhoto, onPickPhoto }: CoverPicke
           <StoredImage path={coverPhoto.value.localPath} style={styles.image} />
         ) : (
           <View style={[styles.image, styles.placeholder]}>
-            {isPickingPhoto ? <ActivityIndicator /> : <Icon icon={ImagePlus} color="primary" />}
+            {isPickingPhoto ? (
+              <ActivityIndicator color={colors.primary} />
+            ) : (
+              <Icon icon={ImagePlus} color="primary" />
+            )}
           </View>
         )}
       </CoverTile>

@@ -46,6 +46,6 @@ const useStyles = createStyles(({ colors }) => ({
     height: 25,
     borderRadius: radii.pill,
     borderWidth: 1,
-    borderColor: `${colors.controlOutline}80`,
+    borderColor: colors.controlOutline,
   },
 }));
