@@ -6,6 +6,8 @@ import { getMetersPerPlaneUnit, projectToPlane, type PlanePoint } from './projec
 
 /** A waypoint farther than this from the track is off it. A lake's pin is often its centre. */
 const MAX_OFFSET_METERS = 500;
+/** Most waypoints lie this close to the track, and a narrow search visits far fewer segments. */
+const TYPICAL_OFFSET_METERS = 100;
 /** The two directions of a recorded out-and-back lie up to this far apart. */
 const OFFSET_TOLERANCE_METERS = 50;
 /** Matches closer than this along the track belong to the same time that it goes by a waypoint. */
@@ -134,21 +136,26 @@ export function buildTrackIndex(
     return matchChunk(chunks[chunkIndex] ?? [], point, getMetersPerPlaneUnit(lat));
   }
 
-  function findMatches({ lat, lon }: Coordinates): TrackMatch[] {
+  function findMatchesWithin({ lat, lon }: Coordinates, maxOffsetMeters: number): TrackMatch[] {
     const point = projectToPlane(lat, lon, centerLon);
     const metersPerUnit = getMetersPerPlaneUnit(lat);
-    const radius = (MAX_OFFSET_METERS + OFFSET_TOLERANCE_METERS) / metersPerUnit;
+    const radius = (maxOffsetMeters + OFFSET_TOLERANCE_METERS) / metersPerUnit;
     const matches = tree
       .search(point.x - radius, point.y - radius, point.x + radius, point.y + radius)
       .map(chunkIndex => matchChunk(chunks[chunkIndex] ?? [], point, metersPerUnit));
     const minOffset = matches.reduce((min, match) => Math.min(min, match.offsetMeters), Infinity);
-    if (minOffset > MAX_OFFSET_METERS) {
+    if (minOffset > maxOffsetMeters) {
       return [];
     }
     const closeMatches = matches.filter(
       match => match.offsetMeters <= minOffset + OFFSET_TOLERANCE_METERS,
     );
     return mergeAdjacentMatches(closeMatches).slice(0, MAX_MATCH_COUNT);
+  }
+
+  function findMatches(coordinates: Coordinates): TrackMatch[] {
+    const matches = findMatchesWithin(coordinates, TYPICAL_OFFSET_METERS);
+    return matches.length > 0 ? matches : findMatchesWithin(coordinates, MAX_OFFSET_METERS);
   }
 
   return { findMatches, findNearestMatch };
