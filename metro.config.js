@@ -6,10 +6,4 @@ if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
   throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release, received ${apiUrl}`);
 }
 
-const config = getDefaultConfig(__dirname);
-// A module is evaluated on first use, so launch does not pay for the editors and importers.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
-module.exports = config;
+module.exports = getDefaultConfig(__dirname);
