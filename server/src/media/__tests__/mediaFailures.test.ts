@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { beforeEach, test } from 'node:test';
 import { waitUntil } from '../../../../dev/backend/waitUntil';
 import { openUpload } from '../../__tests__/support/openUpload';
@@ -52,7 +53,8 @@ test('refuses a Content-Length above 20 MB before the body is sent', async () =>
 test('refuses a chunked body that grows past 20 MB and keeps none of it', async () => {
   const { body, response } = await startUpload('photo');
 
-  body.end(Buffer.alloc(2 * MAX_OBJECT_BYTES));
+  // The reply precedes the end of the write, which would fail when the teardown closes the socket.
+  await once(body.end(Buffer.alloc(2 * MAX_OBJECT_BYTES)), 'finish');
 
   assert.equal((await response)?.statusCode, 413);
   assert.equal(server.countMediaFiles(), 0);
