@@ -1,5 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -9,6 +10,9 @@ jest.mock(
 
 // The test renderer has no native view handles, which the bottom sheet warns about.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// The preset's font scale is 2, which would select the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

@@ -226,5 +226,9 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** The largest font scale in bars and badges, whose height is bounded. Other text has no limit. */
+/** Android's largest font scale, and the one that WCAG requires. iOS goes on to 3.6. */
+export const MAX_FONT_SCALE = 2;
+/** Headings stop growing at this size, so that a long word fits a 360-point screen. */
+export const MAX_FONT_SIZE = 34;
+/** The largest font scale in bars and badges, whose height is bounded. */
 export const MAX_COMPACT_FONT_SCALE = 1.4;

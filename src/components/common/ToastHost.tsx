@@ -8,7 +8,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { createStyles } from '../../theme/createStyles';
-import { radii, shadows, sizes, spacing, type ColorName } from '../../theme/tokens';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  type ColorName,
+} from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -32,7 +39,12 @@ export function ToastCard({ type, message, action }: ToastOptions): ReactNode {
   return (
     <View style={styles.card}>
       <Icon {...ICONS[type]} />
-      <Text variant="detailStrong" numberOfLines={4} style={styles.message}>
+      <Text
+        variant="detailStrong"
+        numberOfLines={6}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && <Button variant="link" size="small" label={action.label} onPress={handleAction} />}

@@ -42,6 +42,7 @@ export function Dialog({ type, title, message, buttons, onClose }: DialogProps):
 
 const styles = StyleSheet.create({
   buttons: { gap: spacing.sm, marginTop: spacing.xs },
-  buttonRow: { flexDirection: 'row' },
-  rowButton: { flex: 1 },
+  // The two buttons stack when a label needs more than its share of the row.
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap' },
+  rowButton: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

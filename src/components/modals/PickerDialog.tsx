@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
+import { Columns } from '../ui/Columns';
 import { DialogCard } from './DialogCard';
 
 interface PickerDialogProps {
@@ -21,22 +21,14 @@ export function PickerDialog({
   return (
     <DialogCard title={title} onDismiss={onCancel}>
       <View style={styles.picker}>{children}</View>
-      <View style={styles.buttons}>
-        <Button
-          variant="secondary"
-          size="small"
-          label="Cancel"
-          onPress={onCancel}
-          style={styles.button}
-        />
-        <Button size="small" label="Done" onPress={onConfirm} style={styles.button} />
-      </View>
+      <Columns>
+        <Button variant="secondary" size="small" label="Cancel" onPress={onCancel} />
+        <Button size="small" label="Done" onPress={onConfirm} />
+      </Columns>
     </DialogCard>
   );
 }
 
 const styles = StyleSheet.create({
   picker: { alignItems: 'center' },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 });

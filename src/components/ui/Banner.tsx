@@ -2,7 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext';
-import { radii, sizes, spacing, tones, type Tone } from '../../theme/tokens';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  tones,
+  type Tone,
+} from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,8 +35,16 @@ export function Banner({ tone, icon, title, message, action, style }: BannerProp
     <View style={[styles.banner, toneStyle, style]}>
       <Icon icon={icon} color={foreground} />
       <View accessible role="alert" style={styles.text}>
-        {title !== undefined && <Text variant="detailStrong">{title}</Text>}
-        <Text variant={title === undefined ? 'detail' : 'caption'} color="label">
+        {title !== undefined && (
+          <Text variant="detailStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {title}
+          </Text>
+        )}
+        <Text
+          variant={title === undefined ? 'detail' : 'caption'}
+          color="label"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {message}
         </Text>
       </View>
@@ -39,6 +54,7 @@ export function Banner({ tone, icon, title, message, action, style }: BannerProp
             variant="detailStrong"
             color={tone === 'neutral' ? 'primary' : foreground}
             align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {action.label}
           </Text>

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { opacities, sizes, spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -13,7 +14,7 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   onPress(): void;
   icon?: LucideIcon;
   description?: string;
-  /** The current setting, shown before the trailing element. */
+  /** The current setting, shown after the label. */
   value?: string;
   /** A chevron unless given; null for nothing. */
   trailing?: ReactNode;
@@ -33,6 +34,7 @@ export function ListRow({
   isDisabled = false,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       aria-label={value === undefined ? label : `${label}, ${value}`}
@@ -47,13 +49,18 @@ export function ListRow({
         <Text variant="input" color={isDestructive ? 'danger' : 'text'}>
           {label}
         </Text>
+        {value !== undefined && hasLargeText && (
+          <Text variant="detail" color="muted">
+            {value}
+          </Text>
+        )}
         {description !== undefined && (
           <Text variant="caption" color="muted">
             {description}
           </Text>
         )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <Text variant="detail" color="muted" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

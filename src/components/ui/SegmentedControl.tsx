@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,7 +32,12 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onSelect(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="detailStrong" color={isSelected ? 'primary' : 'label'} align="center">
+            <Text
+              variant="detailStrong"
+              color={isSelected ? 'primary' : 'label'}
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme/tokens';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
@@ -30,6 +31,8 @@ export function SelectField({
   onClear,
   ...fieldProps
 }: SelectFieldProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const separator = hasLargeText ? '\n' : ' · ';
   const isClearable = onClear !== undefined && value !== null;
   return (
     <FieldFrame {...fieldProps}>
@@ -41,11 +44,15 @@ export function SelectField({
         <Text
           variant="input"
           color={value === null ? 'muted' : 'text'}
-          numberOfLines={2}
+          numberOfLines={hasLargeText ? 3 : 2}
           style={styles.value}
         >
           {value ?? placeholder}
-          {detail !== undefined && <Text variant="input" color="muted">{` · ${detail}`}</Text>}
+          {detail !== undefined && (
+            <Text variant="input" color="muted">
+              {separator + detail}
+            </Text>
+          )}
         </Text>
         {!isClearable && <Icon icon={icon} color="muted" />}
       </Touchable>

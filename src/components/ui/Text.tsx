@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext';
-import { typography, type ColorName, type TextVariant } from '../../theme/tokens';
+import {
+  MAX_FONT_SCALE,
+  MAX_FONT_SIZE,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '../../theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,6 +25,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize)}
       {...props}
       style={[styles[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -5,7 +5,7 @@ import {
 } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeContext';
-import { typography } from '../../theme/tokens';
+import { MAX_FONT_SCALE, typography } from '../../theme/tokens';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -26,6 +26,7 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[styles.input, style]}
     />
