@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { FileImportState } from '../../hooks/useFileImport';
 import { createStyles } from '../../theme/createStyles';
-import { spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconTile } from '../ui/IconTile';
@@ -92,7 +92,13 @@ export function FileImportLayout<Content>(props: FileImportLayoutProps<Content>)
         <>
           <View style={styles.file}>
             <IconTile icon={prompt.icon} />
-            <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.fill}>
+            <Text
+              variant="bodyStrong"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.fill}
+            >
               {state.fileName}
             </Text>
             <Button

@@ -3,7 +3,15 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeContext';
-import { opacities, radii, sizes, spacing, type ColorName } from '../../theme/tokens';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  opacities,
+  radii,
+  sizes,
+  spacing,
+  type ColorName,
+} from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -64,6 +72,7 @@ export function Button({
         variant={size === 'large' ? 'button' : 'bodyStrong'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={size === 'large' ? MAX_FONT_SCALE : MAX_COMPACT_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -24,6 +24,6 @@ export function FieldError({ message }: FieldErrorProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', gap: spacing.xs, marginTop: 6 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 6 },
   message: { flex: 1 },
 });

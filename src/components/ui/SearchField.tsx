@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -28,6 +28,7 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps): 
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         {...inputProps}
         style={styles.input}
       />

@@ -36,6 +36,8 @@ export function SegmentedControl<Value extends string>({
               variant="detailStrong"
               color={isSelected ? 'primary' : 'label'}
               align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {option.label}
@@ -58,7 +60,6 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -4,7 +4,7 @@ import { FieldError } from '../../../components/ui/FieldError';
 import { Text } from '../../../components/ui/Text';
 import { TextInput } from '../../../components/ui/TextInput';
 import { createStyles } from '../../../theme/createStyles';
-import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../../theme/tokens';
+import { radii, spacing } from '../../../theme/tokens';
 import { CODE_LENGTH } from '../utils/signInForm';
 
 interface CodeFieldProps {
@@ -31,9 +31,7 @@ export function CodeField({ code, error, onChangeText }: CodeFieldProps): ReactN
               error !== undefined && styles.invalidCell,
             ]}
           >
-            <Text variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-              {code[index]}
-            </Text>
+            <Text variant="title">{code[index]}</Text>
           </View>
         ))}
         <TextInput

@@ -91,15 +91,13 @@ export function IntroScreenView({
             <Sketch />
           </View>
           <View style={styles.footer}>
-            <Text
-              role="heading"
-              variant="display"
-              color="onPrimary"
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
+            <Text role="heading" variant="display" color="onPrimary">
               {title}
             </Text>
-            <Text color="onPrimary">{message}</Text>
+            {/* Larger text would push the title out of the scrim. */}
+            <Text color="onPrimary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+              {message}
+            </Text>
             <View
               accessible
               role="img"

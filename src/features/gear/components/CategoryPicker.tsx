@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { GEAR_CATEGORIES, type GearCategory } from '../../../database/schema/gearItems';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/ThemeContext';
-import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../../theme/tokens';
+import { radii, spacing } from '../../../theme/tokens';
 import { CATEGORY_APPEARANCES } from '../utils/gearCategories';
 
 interface CategoryPickerProps {
@@ -16,6 +17,7 @@ interface CategoryPickerProps {
 export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactNode {
   const styles = useStyles();
   const { accents } = useTheme();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View>
@@ -33,7 +35,11 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactN
               aria-label={label}
               aria-checked={isSelected}
               onPress={() => onChange(category)}
-              style={[styles.tile, isSelected && styles.selectedTile]}
+              style={[
+                styles.tile,
+                hasLargeText && styles.wideTile,
+                isSelected && styles.selectedTile,
+              ]}
             >
               <Glyph color={accents[accent]} size={20} aria-hidden />
               <Text
@@ -41,7 +47,6 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactN
                 color={isSelected ? 'primary' : 'label'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {label}
               </Text>
@@ -65,6 +70,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  wideTile: { flexBasis: '45%' },
   selectedTile: {
     paddingVertical: 6,
     borderWidth: 2,

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/ui/Chip';
+import { Columns } from '../../../components/ui/Columns';
 import { DateField } from '../../../components/ui/DateField';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { Icon } from '../../../components/ui/Icon';
@@ -87,7 +88,7 @@ export function GearFormFields({ control, tripDates }: GearFormFieldsProps): Rea
         label="Name"
         placeholder="What are you bringing?"
       />
-      <View style={styles.columns}>
+      <Columns style={styles.columns}>
         <StepperField
           label="Quantity"
           value={quantity.field.value}
@@ -95,7 +96,6 @@ export function GearFormFields({ control, tripDates }: GearFormFieldsProps): Rea
           maximum={GEAR_LIMITS.quantity}
           error={quantity.fieldState.error?.message}
           onChange={quantity.field.onChange}
-          style={styles.column}
         />
         <FormTextField
           control={control}
@@ -105,9 +105,8 @@ export function GearFormFields({ control, tripDates }: GearFormFieldsProps): Rea
           inputMode="decimal"
           trailing={<WeightUnitButton control={control} />}
           inputStyle={styles.weightInput}
-          style={styles.column}
         />
-      </View>
+      </Columns>
       <DateField
         label="Required date"
         value={requiredDate.value}
@@ -129,8 +128,7 @@ export function GearFormFields({ control, tripDates }: GearFormFieldsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.md },
-  column: { flex: 1 },
+  columns: { gap: spacing.md },
   weightInput: { paddingRight: 0 },
   unitButton: {
     minWidth: sizes.touchTarget,

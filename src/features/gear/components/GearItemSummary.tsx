@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Text } from '../../../components/ui/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { spacing, type ColorName } from '../../../theme/tokens';
 import { CATEGORY_APPEARANCES } from '../utils/gearCategories';
 import type { GearFields } from '../utils/gearForm';
@@ -24,17 +25,23 @@ export function GearItemSummary({
   captionColor = 'muted',
 }: GearItemSummaryProps): ReactNode {
   const { formatWeight } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const { icon, accent } = CATEGORY_APPEARANCES[item.category];
+  const weight = item.weightGrams !== null && (
+    <Text variant="detail" color="label">
+      {formatWeight(item.weightGrams * item.quantity)}
+    </Text>
+  );
 
   return (
     <View style={styles.summary}>
-      <IconTile icon={icon} accent={accent} size={32} />
+      {!hasLargeText && <IconTile icon={icon} accent={accent} size={32} />}
       <View style={styles.text}>
         <View style={styles.title}>
           <Text
             variant="bodyStrong"
             color={item.packed ? 'muted' : 'text'}
-            numberOfLines={2}
+            numberOfLines={hasLargeText ? 4 : 2}
             style={[styles.name, item.packed && styles.packedName]}
           >
             {item.name}
@@ -47,12 +54,9 @@ export function GearItemSummary({
             <Text key={label} variant="caption" color="muted">{` · ${label}`}</Text>
           ))}
         </Text>
+        {hasLargeText && weight}
       </View>
-      {item.weightGrams !== null && (
-        <Text variant="detail" color="label">
-          {formatWeight(item.weightGrams * item.quantity)}
-        </Text>
-      )}
+      {!hasLargeText && weight}
     </View>
   );
 }

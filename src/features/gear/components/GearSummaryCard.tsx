@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { spacing } from '../../../theme/tokens';
 import type { GearFields } from '../utils/gearForm';
 import { listCategoryTotals, sumGearWeights } from '../utils/gearWeights';
@@ -39,6 +40,7 @@ export const GearSummaryCard = memo(function GearSummaryCard({
   items,
 }: GearSummaryCardProps): ReactNode {
   const { formatNumber, formatWeightParts } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const packedCount = items.filter(item => item.packed).length;
   const weights = sumGearWeights(items);
   const hasWeights = weights.totalGrams > 0;
@@ -47,7 +49,7 @@ export const GearSummaryCard = memo(function GearSummaryCard({
   return (
     <Card variant="filled" style={styles.card}>
       <View style={styles.figures}>
-        <PackedRing fraction={packedCount / items.length} />
+        {!hasLargeText && <PackedRing fraction={packedCount / items.length} />}
         <Figure
           label="Packed"
           value={formatNumber(packedCount)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/ThemeContext';
 import { radii, spacing, type AccentName } from '../../../theme/tokens';
@@ -43,7 +44,9 @@ export function WeightBreakdown({ weights, categoryTotals }: WeightBreakdownProp
   const styles = useStyles();
   const { accents } = useTheme();
   const { formatWeight } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const segments = listSegments(categoryTotals);
+  const isLegendJustified = segments.length >= NAMED_SEGMENT_COUNT && !hasLargeText;
   const totals = [
     { label: 'Worn', grams: weights.wornGrams },
     { label: 'Consumable', grams: weights.consumableGrams },
@@ -70,10 +73,7 @@ export function WeightBreakdown({ weights, categoryTotals }: WeightBreakdownProp
           />
         ))}
       </View>
-      <View
-        aria-hidden
-        style={[styles.line, segments.length < NAMED_SEGMENT_COUNT && styles.shortLine]}
-      >
+      <View aria-hidden style={[styles.line, !isLegendJustified && styles.unjustifiedLine]}>
         {segments.map(({ label, accent }) => (
           <View key={label} style={styles.legendEntry}>
             <View style={[styles.dot, { backgroundColor: accents[accent] }]} />
@@ -109,7 +109,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  shortLine: { justifyContent: 'flex-start', columnGap: spacing.lg },
+  unjustifiedLine: { justifyContent: 'flex-start', columnGap: spacing.lg },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
   totals: { paddingTop: 10, borderTopWidth: 1, borderColor: colors.border },

@@ -6,6 +6,7 @@ import { Screen } from '../../../components/common/Screen';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconTile } from '../../../components/ui/IconTile';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useIsKeyboardVisible } from '../../map/hooks/useIsKeyboardVisible';
 import { TripHeader, type TripHeaderProps } from '../../trips/components/TripHeader';
 import { ContactList, type ContactListProps } from '../components/ContactList';
@@ -50,15 +51,18 @@ export function GroupScreenView(props: GroupScreenViewProps): ReactNode {
   const { header, members, addressBook, onRemoveMember, onOpenMessages, onOpenTemplates } = props;
   // The keyboard leaves room for search results only when the card and the buttons give way.
   const isKeyboardVisible = useIsKeyboardVisible();
+  const hasLargeText = useHasLargeText();
   const hasMembers = members.length > 0;
-  const isEmpty = !hasMembers && (header.isReadOnly || addressBook.contacts.length === 0);
+  const hasContactList = !header.isReadOnly && addressBook.contacts.length > 0;
+  const isEmpty = !hasMembers && !hasContactList;
+  const isHeightLimited = isKeyboardVisible || (hasLargeText && hasContactList);
 
   return (
     <Screen edges={['top']} avoidsKeyboard>
       <TripHeader {...header} />
       <GroupCard
         members={members}
-        isCollapsed={isEmpty || isKeyboardVisible || header.isReadOnly}
+        isCollapsed={isEmpty || isHeightLimited || header.isReadOnly}
         onRemoveMember={onRemoveMember}
       />
       <GroupContent {...props} />

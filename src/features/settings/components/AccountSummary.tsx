@@ -7,6 +7,7 @@ import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Text } from '../../../components/ui/Text';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { spacing } from '../../../theme/tokens';
 
 interface AccountSummaryProps {
@@ -21,13 +22,16 @@ export function AccountSummary({
   isSessionExpired,
   onSignIn,
 }: AccountSummaryProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const hasAccount = email !== null;
   return (
     <View style={styles.summary}>
       <View accessible style={styles.identity}>
-        <IconTile icon={hasAccount && !isSessionExpired ? UserRoundCheck : UserRound} size={48} />
+        {!hasLargeText && (
+          <IconTile icon={hasAccount && !isSessionExpired ? UserRoundCheck : UserRound} size={48} />
+        )}
         <View style={styles.text}>
-          <Text variant="subheading">{email ?? 'No account'}</Text>
+          <Text variant={hasLargeText ? 'bodyStrong' : 'subheading'}>{email ?? 'No account'}</Text>
           <Text variant="detail" color="muted">
             {hasAccount ? 'Your Ridgenote account' : 'Your trips are kept on this phone'}
           </Text>

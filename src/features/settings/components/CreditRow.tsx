@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { radii, sizes, spacing } from '../../../theme/tokens';
 import type { Credit } from '../utils/credits';
 
@@ -27,11 +28,18 @@ interface CreditRowProps {
 }
 
 export function CreditRow({ credit, onOpenUrl }: CreditRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const { title, description, license, sourceUrl, photo } = credit;
   return (
-    <View style={styles.row}>
-      {photo !== undefined && <Image source={photo} aria-hidden style={styles.photo} />}
-      <OptionalLink url={sourceUrl} onOpenUrl={onOpenUrl} style={[styles.cell, styles.source]}>
+    <View style={!hasLargeText && styles.row}>
+      {photo !== undefined && !hasLargeText && (
+        <Image source={photo} aria-hidden style={styles.photo} />
+      )}
+      <OptionalLink
+        url={sourceUrl}
+        onOpenUrl={onOpenUrl}
+        style={[styles.cell, !hasLargeText && styles.source]}
+      >
         <Text variant="bodyStrong" color={sourceUrl ? 'primary' : 'text'}>
           {title}
         </Text>
@@ -39,8 +47,16 @@ export function CreditRow({ credit, onOpenUrl }: CreditRowProps): ReactNode {
           {description}
         </Text>
       </OptionalLink>
-      <OptionalLink url={license.url} onOpenUrl={onOpenUrl} style={[styles.cell, styles.license]}>
-        <Text variant="caption" color={license.url ? 'primary' : 'muted'} align="right">
+      <OptionalLink
+        url={license.url}
+        onOpenUrl={onOpenUrl}
+        style={[styles.cell, !hasLargeText && styles.license]}
+      >
+        <Text
+          variant="caption"
+          color={license.url ? 'primary' : 'muted'}
+          align={hasLargeText ? 'left' : 'right'}
+        >
           {license.name}
         </Text>
       </OptionalLink>

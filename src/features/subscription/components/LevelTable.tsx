@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { PAID_LEVELS, type LevelOffer, type PaidLevel } from '../../../services/billing';
 import { createStyles } from '../../../theme/createStyles';
 import {
@@ -111,6 +112,7 @@ interface LevelTableProps {
 
 export function LevelTable({ levels, selectedLevel, onSelect }: LevelTableProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const getColor = (level: ColumnLevel): ColorName =>
     level === selectedLevel ? 'primary' : 'text';
 
@@ -157,7 +159,7 @@ export function LevelTable({ levels, selectedLevel, onSelect }: LevelTableProps)
           style={styles.row}
         >
           <View style={styles.feature}>
-            <Icon icon={feature.icon} color="muted" size={18} />
+            {!hasLargeText && <Icon icon={feature.icon} color="muted" size={18} />}
             <CellText variant="detail" align="left" style={styles.featureName}>
               {feature.name}
             </CellText>
@@ -207,7 +209,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   selectedRadio: { borderWidth: 5, borderColor: colors.primary, backgroundColor: colors.card },
   hiddenRadio: { opacity: 0 },
-  price: { alignSelf: 'stretch', minHeight: spacing.lg, paddingHorizontal: spacing.xs },
+  price: { alignSelf: 'stretch', minHeight: spacing.lg },
   row: { minHeight: sizes.touchTarget, flexDirection: 'row', pointerEvents: 'none' },
   feature: {
     flex: 1,
@@ -218,8 +220,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   featureName: { flex: 1 },
-  cell: { width: '23%', alignItems: 'center', justifyContent: 'center' },
-  freeCell: { width: '17%' },
+  cell: {
+    width: '23%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  freeCell: { width: '18%', paddingHorizontal: 0 },
   divider: { borderTopWidth: 1, borderColor: colors.border },
   hiddenDivider: { borderColor: 'transparent' },
 }));

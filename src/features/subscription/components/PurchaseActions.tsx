@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import type { Entitlement } from '../../../database/schema/users';
 import type { LevelOffer, PaidLevel } from '../../../services/billing';
-import { createStyles } from '../../../theme/createStyles';
-import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../../theme/tokens';
 import type { BillingAction } from '../hooks/useBillingAction';
 import { getPaidOption, TRIAL_OPTION } from '../utils/purchaseOptions';
 
@@ -26,31 +25,25 @@ export function PurchaseActions({
   runningAction,
   onRunAction,
 }: PurchaseActionsProps): ReactNode {
-  const styles = useStyles();
   const paidOption = getPaidOption(selectedLevel, levels, entitlement);
   // The trial has Basic's features, so offering it under Plus would promise backup.
   const isTrialOffered = isTrialEligible && entitlement === 'free' && selectedLevel === 'basic';
   const primaryOption = isTrialOffered ? TRIAL_OPTION : paidOption;
 
-  function getButtonProps(action: BillingAction): Omit<ButtonProps, 'label'> {
+  function getButtonProps(action: BillingAction, isAvailable = true): Omit<ButtonProps, 'label'> {
     return {
       isLoading: runningAction === action,
-      isDisabled: runningAction !== null && runningAction !== action,
+      isDisabled: !isAvailable || (runningAction !== null && runningAction !== action),
       onPress: () => onRunAction(action),
     };
   }
 
   return (
     <View>
-      {primaryOption.isAvailable ? (
-        <Button label={primaryOption.label} {...getButtonProps(primaryOption.level)} />
-      ) : (
-        <View style={styles.unavailableOption}>
-          <Text variant="button" color="label" align="center">
-            {primaryOption.label}
-          </Text>
-        </View>
-      )}
+      <Button
+        label={primaryOption.label}
+        {...getButtonProps(primaryOption.level, primaryOption.isAvailable)}
+      />
       <Text
         variant="caption"
         color="muted"
@@ -82,14 +75,8 @@ export function PurchaseActions({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  unavailableOption: {
-    minHeight: sizes.control,
-    justifyContent: 'center',
-    borderRadius: radii.lg,
-    backgroundColor: colors.raised,
-  },
+const styles = StyleSheet.create({
   terms: { marginTop: spacing.sm },
   links: { flexDirection: 'row', justifyContent: 'center' },
   link: { flexShrink: 1 },
-}));
+});

@@ -56,6 +56,12 @@ export function TodoFormSheet({
           />
         )
       }
+      footer={
+        <Button
+          label={isNew ? 'Add to plan' : 'Save changes'}
+          onPress={handleSubmit(values => onSave(values))}
+        />
+      }
       onClose={onClose}
     >
       <FormTextField
@@ -72,10 +78,6 @@ export function TodoFormSheet({
         <AlertField control={control} isNew={isNew} />
         {isNew ? <RepeatField control={control} trip={trip} /> : <StatusField control={control} />}
       </View>
-      <Button
-        label={isNew ? 'Add to plan' : 'Save changes'}
-        onPress={handleSubmit(values => onSave(values))}
-      />
     </Sheet>
   );
 }

@@ -10,12 +10,11 @@ import { Touchable } from '../../../components/ui/Touchable';
 import type { TodoWithWaypoint } from '../../../database/repositories/todoItems';
 import type { TodoItem } from '../../../database/schema/todoItems';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles } from '../../../theme/createStyles';
-import { fonts, MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../../theme/tokens';
+import { fonts, radii, sizes, spacing } from '../../../theme/tokens';
+import { TimeColumn } from './TimeColumn';
 import { TimelineRail, type TimelineRailProps } from './TimelineRail';
-
-// Has the most digits on both the 12-hour and the 24-hour clock.
-const WIDEST_TIME = '10:00';
 
 interface TodoRowProps extends Omit<TimelineRailProps, 'isDone'> {
   todo: TodoWithWaypoint;
@@ -33,34 +32,22 @@ export const TodoRow = memo(function TodoRow({
 }: TodoRowProps): ReactNode {
   const styles = useStyles();
   const { formatTime } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const { title, time, waypointName, alertEnabled } = todo;
   const isDone = todo.status === 'done';
   const isNext = railProps.progress === 'next';
   const textColor = isDone ? 'muted' : 'text';
+  const timeColor = isNext ? 'primary' : textColor;
   const timeText = time === null ? 'Any time' : formatTime(time);
 
   return (
     <View style={styles.row}>
-      <View aria-hidden style={styles.timeColumn}>
-        {/* Gives every row's column the same width, in any locale and text size. */}
-        <Text
-          variant="detail"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={[styles.time, styles.timeSpacer]}
-        >
-          {formatTime(WIDEST_TIME)}
-        </Text>
-        <Text
-          variant={time === null ? 'caption' : 'detail'}
-          color={isNext ? 'primary' : textColor}
-          align="right"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={[styles.timeLabel, time !== null && styles.time]}
-        >
-          {timeText}
-        </Text>
-      </View>
-      <TimelineRail {...railProps} isDone={isDone} />
+      {!hasLargeText && (
+        <>
+          <TimeColumn text={timeText} hasTime={time !== null} color={timeColor} />
+          <TimelineRail {...railProps} isDone={isDone} />
+        </>
+      )}
       <View style={[styles.card, isNext && styles.nextCard]}>
         <Checkbox
           label={title}
@@ -73,6 +60,11 @@ export const TodoRow = memo(function TodoRow({
           onPress={() => onOpen(todo)}
           style={[styles.text, isDone && styles.doneText]}
         >
+          {hasLargeText && (
+            <Text variant="captionStrong" color={timeColor}>
+              {timeText}
+            </Text>
+          )}
           <Text
             variant="bodyStrong"
             color={textColor}
@@ -117,10 +109,6 @@ export const TodoRow = memo(function TodoRow({
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', paddingHorizontal: spacing.lg },
-  timeColumn: { justifyContent: 'center' },
-  time: { fontFamily: fonts.bold, fontVariant: ['tabular-nums'], letterSpacing: -0.2 },
-  timeSpacer: { paddingRight: spacing.xxs, opacity: 0 },
-  timeLabel: { position: 'absolute', left: 0, right: 0 },
   card: {
     flex: 1,
     flexDirection: 'row',

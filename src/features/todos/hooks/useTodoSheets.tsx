@@ -33,6 +33,8 @@ interface OpenSheet {
   /** Null for a new to-do. */
   todo: TodoWithWaypoint | null;
   initialValues: TodoFormValues;
+  /** Fixed on opening, so that a subscription that expires during an edit drops no typed text. */
+  wasReadOnly: boolean;
 }
 
 /** The sheets form a stack, so that a tapped alert does not discard a form that is being edited. */
@@ -43,13 +45,15 @@ export function useTodoSheets({ trip, isReadOnly, onSaved }: TodoSheetsOptions):
   const deleteTodo = useDeleteTodo();
   const [openSheets, setOpenSheets] = useState<OpenSheet[]>([]);
 
-  function pushSheet(sheet: OpenSheet): void {
+  function pushSheet(sheet: Omit<OpenSheet, 'wasReadOnly'>): void {
     setOpenSheets(sheets =>
-      sheets.some(({ todo }) => todo?.id === sheet.todo?.id) ? sheets : [...sheets, sheet],
+      sheets.some(({ todo }) => todo?.id === sheet.todo?.id)
+        ? sheets
+        : [...sheets, { ...sheet, wasReadOnly: isReadOnly }],
     );
   }
 
-  function renderSheet({ todoId, todo, initialValues }: OpenSheet): ReactNode {
+  function renderSheet({ todoId, todo, initialValues, wasReadOnly }: OpenSheet): ReactNode {
     function closeSheet(): void {
       setOpenSheets(sheets => sheets.filter(sheet => sheet.todoId !== todoId));
     }
@@ -66,7 +70,7 @@ export function useTodoSheets({ trip, isReadOnly, onSaved }: TodoSheetsOptions):
       }
     }
 
-    if (todo && isReadOnly) {
+    if (todo && wasReadOnly && isReadOnly) {
       return (
         <TodoDetailsSheet
           key={todoId}

@@ -12,10 +12,12 @@ export const styles = StyleSheet.create({
   titleRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
   },
   title: { flex: 1 },
+  fullWidthTitle: { minWidth: '100%' },
   todayButton: { paddingHorizontal: spacing.sm },
   empty: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
 });

@@ -16,6 +16,7 @@ import { Text } from '../../../components/ui/Text';
 import type { TodoDay, TodoWithWaypoint } from '../../../database/repositories/todoItems';
 import type { TodoItem } from '../../../database/schema/todoItems';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { isWithinRange, type IsoDate } from '../../../utils/dates';
 import { TripHeader, type TripHeaderProps } from '../../trips/components/TripHeader';
 import { DayStrip } from '../components/DayStrip';
@@ -56,6 +57,7 @@ function DayHeader({
   onReviewOverdue,
 }: TodosScreenViewProps): ReactNode {
   const { formatCount, formatDate, formatNumber } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const doneCount = todos.filter(todo => todo.status === 'done').length;
   const overdueCount = countOverdueTodos(days, today);
   const isInitialDate = selectedDate === getInitialDate(trip, days, today);
@@ -72,7 +74,11 @@ function DayHeader({
         />
       )}
       <View style={styles.titleRow}>
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          style={[styles.title, hasLargeText && styles.fullWidthTitle]}
+        >
           {formatDate(selectedDate, 'long')}
         </Text>
         {selectedDate !== today && isWithinRange(trip, today) && (

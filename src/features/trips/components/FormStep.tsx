@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { FieldError } from '../../../components/ui/FieldError';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Text } from '../../../components/ui/Text';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles } from '../../../theme/createStyles';
 import { radii, spacing } from '../../../theme/tokens';
 
@@ -28,6 +29,7 @@ export function FormStep({
   children,
 }: FormStepProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isLast = stepNumber === STEP_COUNT;
   const lineStyle = isComplete ? styles.completeLine : styles.incompleteLine;
 
@@ -39,7 +41,7 @@ export function FormStep({
           <Text
             variant="captionStrong"
             color={isComplete ? 'onPrimary' : 'muted'}
-            maxFontSizeMultiplier={1.2}
+            allowFontScaling={false}
           >
             {stepNumber}
           </Text>
@@ -54,7 +56,7 @@ export function FormStep({
           {children}
           <FieldError message={error} />
         </View>
-        <IconTile icon={icon} tone={isComplete ? 'primary' : 'neutral'} />
+        {!hasLargeText && <IconTile icon={icon} tone={isComplete ? 'primary' : 'neutral'} />}
       </View>
     </View>
   );

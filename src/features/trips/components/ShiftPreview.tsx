@@ -38,7 +38,7 @@ function DateChange({ icon, tone, title, date, dayCount }: DateChangeProps): Rea
     >
       <IconTile icon={icon} tone={tone} />
       <View style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
         <View style={styles.dates}>

@@ -7,8 +7,9 @@ import { PhotoScrim } from '../../../components/common/PhotoScrim';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles } from '../../../theme/createStyles';
-import { radii, spacing } from '../../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../../theme/tokens';
 import { isWithinRange } from '../../../utils/dates';
 import { formatTripStatus } from '../utils/tripSchedule';
 import { SwipeableTrip, type TripItemProps } from './SwipeableTrip';
@@ -19,6 +20,7 @@ export function TripHeroCard(props: TripItemProps): ReactNode {
   const { trip, today } = props;
   const styles = useStyles();
   const { formatDateRange, formatNumber } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const isInProgress = isWithinRange(trip, today);
 
   return (
@@ -28,7 +30,9 @@ export function TripHeroCard(props: TripItemProps): ReactNode {
         <PhotoScrim />
         <View style={styles.status}>
           <Icon icon={isInProgress ? Footprints : CalendarDays} color="primary" size={16} />
-          <Text variant="detailStrong">{formatTripStatus(trip, today)}</Text>
+          <Text variant="detailStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {formatTripStatus(trip, today)}
+          </Text>
         </View>
         <Text variant="title" color="onPrimary" numberOfLines={2}>
           {trip.name}
@@ -39,19 +43,19 @@ export function TripHeroCard(props: TripItemProps): ReactNode {
         {isInProgress && <TripProgress trip={trip} today={today} />}
       </View>
       <View style={styles.statistics}>
-        <View style={styles.count}>
+        <View style={[styles.count, styles.divider]}>
           <Text variant="caption" color="muted">
             Gear left
           </Text>
           <Text variant="subheading">{formatNumber(trip.unpackedGearCount)}</Text>
         </View>
-        <View style={styles.count}>
+        <View style={[styles.count, !hasLargeText && styles.divider]}>
           <Text variant="caption" color="muted">
             To-dos left
           </Text>
           <Text variant="subheading">{formatNumber(trip.openTodoCount)}</Text>
         </View>
-        <View style={styles.waypoint}>
+        <View style={[styles.waypoint, hasLargeText && styles.wrappedWaypoint]}>
           <Text variant="caption" color="muted">
             Next waypoint
           </Text>
@@ -60,7 +64,11 @@ export function TripHeroCard(props: TripItemProps): ReactNode {
           ) : (
             <View style={styles.waypointRow}>
               <Icon icon={MapPin} color="primary" size={16} />
-              <Text variant="subheading" numberOfLines={1} style={styles.waypointName}>
+              <Text
+                variant="subheading"
+                numberOfLines={hasLargeText ? 2 : 1}
+                style={styles.waypointName}
+              >
                 {trip.nextWaypointName}
               </Text>
             </View>
@@ -105,8 +113,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomRightRadius: radii.xl,
     borderColor: colors.border,
   },
-  count: { gap: spacing.xs, paddingRight: 14, borderRightWidth: 1, borderColor: colors.border },
+  count: { gap: spacing.xs },
+  divider: { paddingRight: 14, borderRightWidth: 1, borderColor: colors.border },
   waypoint: { flex: 1, minWidth: 110, gap: spacing.xs },
+  wrappedWaypoint: { minWidth: '100%' },
   waypointRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   waypointName: { flex: 1 },
 }));

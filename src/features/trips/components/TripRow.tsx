@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles } from '../../../theme/createStyles';
 import { MAX_COMPACT_FONT_SCALE, radii, spacing, type ColorName } from '../../../theme/tokens';
 import { countDaysBetween, getDayNumber, type DateRange, type IsoDate } from '../../../utils/dates';
@@ -51,6 +52,7 @@ export const TripRow = memo(function TripRow(props: TripItemProps): ReactNode {
   const { trip, today } = props;
   const styles = useStyles();
   const formatters = useFormatters();
+  const hasLargeText = useHasLargeText();
   const countdown = formatCountdown(trip, today, formatters);
 
   return (
@@ -89,7 +91,7 @@ export const TripRow = memo(function TripRow(props: TripItemProps): ReactNode {
             <TripDetail icon={MapPin} iconColor="primary" text={trip.nextWaypointName} />
           )}
         </View>
-        <TripCover trip={trip} style={styles.cover} />
+        {!hasLargeText && <TripCover trip={trip} style={styles.cover} />}
       </View>
     </SwipeableTrip>
   );
