@@ -16,20 +16,9 @@ export function convertToUtcDate(date: IsoDate, time: IsoTime = '00:00'): Date {
   return new Date(`${date}T${time}:00Z`);
 }
 
-/** Returns the calendar date of `utcDate` in UTC. */
-export function convertToIsoDate(utcDate: Date): IsoDate {
-  return utcDate.toISOString().slice(0, 10);
-}
-
-/** Returns the time of `utcDate` in UTC. */
-export function convertToIsoTime(utcDate: Date): IsoTime {
-  return utcDate.toISOString().slice(11, 16);
-}
-
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return convertToIsoDate(
-    new Date(convertToUtcDate(date).getTime() + dayCount * millisecondsInDay),
-  );
+  const timestamp = convertToUtcDate(date).getTime() + dayCount * millisecondsInDay;
+  return new Date(timestamp).toISOString().slice(0, 10);
 }
 
 /** Returns the number of days from `fromDate` to `toDate`, negative when `toDate` is earlier. */

@@ -3,6 +3,7 @@ import { act, render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { pressButton } from '../../../../dev/testing/renderApp';
 import { OverlayHost } from '../../../components/modals/Overlay';
+import { ServicesContext } from '../../ServicesContext';
 import { DateTimePicker } from '../DateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -11,22 +12,40 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-function renderPicker(platform, mode, value) {
+function renderPicker(platform, mode, value, minimumDate) {
   jest.replaceProperty(Platform, 'OS', platform);
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
-  render(<DateTimePicker mode={mode} title="Pick" value={value} {...callbacks} />, {
-    wrapper: OverlayHost,
-  });
+  render(
+    <ServicesContext value={{ clock: { getTimeZone: () => 'America/Los_Angeles' } }}>
+      <DateTimePicker
+        mode={mode}
+        title="Pick"
+        value={value}
+        minimumDate={minimumDate}
+        {...callbacks}
+      />
+    </ServicesContext>,
+    { wrapper: OverlayHost },
+  );
   return callbacks;
 }
 
-test('on Android, returns the picked day in the zone that the picker shows', () => {
+test('on Android, returns the picked day in the device’s zone', () => {
   const { onConfirm } = renderPicker('android', 'date', '2027-08-11');
-  const [{ onValueChange, timeZoneName }] = DateTimePickerAndroid.open.mock.lastCall;
+  const [{ onValueChange }] = DateTimePickerAndroid.open.mock.lastCall;
 
-  onValueChange({}, new Date(`27 Aug 2027 00:15 ${timeZoneName}`));
+  onValueChange({}, new Date('2027-08-27T23:45-07:00'));
 
   expect(onConfirm).toHaveBeenCalledWith('2027-08-27');
+});
+
+test('on Android, the minimum is midnight in the device’s zone', () => {
+  renderPicker('android', 'date', '2027-08-11', '2027-08-09');
+
+  expect(DateTimePickerAndroid.open.mock.lastCall[0]).toMatchObject({
+    minimumDate: new Date('2027-08-09T00:00-07:00'),
+    timeZoneName: 'America/Los_Angeles',
+  });
 });
 
 test('on Android, cancels when the dialog is dismissed', () => {
