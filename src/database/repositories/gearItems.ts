@@ -4,12 +4,9 @@ import { insertRows } from '../rows';
 import { gearItems, type GearCategory, type GearItem } from '../schema/gearItems';
 import { mediaAssets } from '../schema/mediaAssets';
 import { trips } from '../schema/trips';
-import type { TripWithCover } from './trips';
+import { TRIP_OVERVIEW_COLUMNS, type TripOverview } from './trips';
 
-export type GearSourceTrip = Pick<
-  TripWithCover,
-  'id' | 'name' | 'startDate' | 'endDate' | 'coverName' | 'coverPath'
-> & { itemCount: number };
+export type GearSourceTrip = TripOverview & { itemCount: number };
 
 /** The raw values of a row, in the order of the table's columns. */
 type GearValues = [
@@ -74,12 +71,7 @@ export function listGearItems(database: Database, tripId: string): GearItem[] {
 export function listGearSourceTrips(database: Database, targetTripId: string): GearSourceTrip[] {
   return database
     .select({
-      id: trips.id,
-      name: trips.name,
-      startDate: trips.startDate,
-      endDate: trips.endDate,
-      coverName: trips.coverName,
-      coverPath: mediaAssets.localPath,
+      ...TRIP_OVERVIEW_COLUMNS,
       itemCount: count(),
     })
     .from(trips)

@@ -5,12 +5,9 @@ import { mediaAssets } from '../schema/mediaAssets';
 import { todoItems } from '../schema/todoItems';
 import { trips } from '../schema/trips';
 import { waypoints } from '../schema/waypoints';
-import type { TripWithCover } from './trips';
+import { TRIP_OVERVIEW_COLUMNS, type TripOverview } from './trips';
 
-export type TripSummary = Pick<
-  TripWithCover,
-  'id' | 'name' | 'startDate' | 'endDate' | 'coverName' | 'coverPath'
-> & {
+export type TripSummary = TripOverview & {
   unpackedGearCount: number;
   openTodoCount: number;
   nextWaypointName: string | null;
@@ -29,12 +26,7 @@ export function listTripSummaries(database: Database): TripSummary[] {
 
   return database
     .select({
-      id: trips.id,
-      name: trips.name,
-      startDate: trips.startDate,
-      endDate: trips.endDate,
-      coverName: trips.coverName,
-      coverPath: mediaAssets.localPath,
+      ...TRIP_OVERVIEW_COLUMNS,
       unpackedGearCount: database.$count(
         gearItems,
         and(eq(gearItems.tripId, trips.id), eq(gearItems.packed, false)),

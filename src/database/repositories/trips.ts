@@ -9,6 +9,18 @@ export type TripWithCover = Trip & {
   coverPath: string | null;
 };
 
+/** What a list shows of any trip. A query that selects these joins `mediaAssets` on the cover. */
+export const TRIP_OVERVIEW_COLUMNS = {
+  id: trips.id,
+  name: trips.name,
+  startDate: trips.startDate,
+  endDate: trips.endDate,
+  coverName: trips.coverName,
+  coverPath: mediaAssets.localPath,
+};
+
+export type TripOverview = Pick<TripWithCover, keyof typeof TRIP_OVERVIEW_COLUMNS>;
+
 export function findTrip(database: Database, tripId: string): TripWithCover | null {
   const trip = database
     .select({ ...getTableColumns(trips), coverPath: mediaAssets.localPath })
