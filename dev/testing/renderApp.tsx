@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
+import { yieldToEventLoop } from '../../src/utils/yieldToEventLoop';
 import { buildTrip } from '../fixtures/records';
 import type { Seed } from '../fixtures/seed';
 import { createTestServices, type TestServices } from './createTestServices';
@@ -7,7 +8,7 @@ import { createTestServices, type TestServices } from './createTestServices';
 type Name = string | RegExp;
 
 function waitForNextTask() {
-  return act(() => new Promise(resolve => setTimeout(resolve)));
+  return act(yieldToEventLoop);
 }
 
 /** Runs `action`, then lets the writes, queries and renders that it started finish. */

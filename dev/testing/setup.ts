@@ -1,7 +1,7 @@
 import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
+import { setFontScale } from './setFontScale';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -12,7 +12,7 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 // The preset's font scale is 2, which would select the layouts for large text.
-Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+beforeEach(() => setFontScale(1));
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

@@ -26,6 +26,7 @@ export const useSheetStyles = createStyles(({ colors }) => ({
   title: { flex: 1, paddingVertical: spacing.sm },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, backgroundColor: colors.card },
-  footerSpace: { height: sizes.control },
+  // The height of a button at the largest font scale.
+  footerSpace: { height: sizes.control + spacing.sm },
   listContent: { flex: 1 },
 }));

@@ -9,6 +9,7 @@ import { Logo } from '../../../components/common/Logo';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useServices } from '../../../services/ServicesContext';
 import { MAX_COMPACT_FONT_SCALE, photoColors } from '../../../theme/tokens';
 import { ChecklistSketch, TrailSketch } from '../components/IntroSketch';
@@ -49,6 +50,7 @@ export function IntroScreenView({
   const { Gradient } = useServices();
   const insets = useSafeAreaInsets();
   const { photo, Sketch, title, message } = CARDS[card];
+  const hasLargeText = useHasLargeText();
   const isFirstCard = card === 'plan';
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -66,7 +68,7 @@ export function IntroScreenView({
             photoColors.transparent,
             photoColors.scrimStrong,
           ]}
-          locations={[0, 0.26, 0.34, 0.92]}
+          locations={hasLargeText ? [0, 0.2, 0.2, 0.6] : [0, 0.26, 0.34, 0.92]}
         />
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.header}>
@@ -94,7 +96,6 @@ export function IntroScreenView({
             <Text role="heading" variant="display" color="onPrimary">
               {title}
             </Text>
-            {/* Larger text would push the title out of the scrim. */}
             <Text color="onPrimary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {message}
             </Text>

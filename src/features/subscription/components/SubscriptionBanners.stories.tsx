@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { millisecondsInDay } from 'date-fns/constants';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { NOW } from '../../../../dev/fixtures/records';
 import { createCallbacks, withPreparation } from '../../../../dev/fixtures/storyHelpers';
 import { Screen } from '../../../components/common/Screen';
@@ -22,13 +22,13 @@ export const All: StoryObj = {
   ),
   render: () => (
     <Screen>
-      <View style={styles.list}>
+      <ScrollView contentContainerStyle={styles.list}>
         <EntitlementBanner />
         <ReadOnlyBanner limit="activeTrips" {...callbacks} />
         <ReadOnlyBanner limit="canvases" {...callbacks} />
         <ReadOnlyBanner limit="waypoints" {...callbacks} />
         <ReadOnlyBanner limit="linedPanels" {...callbacks} />
-      </View>
+      </ScrollView>
     </Screen>
   ),
 };

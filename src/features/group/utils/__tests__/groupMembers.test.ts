@@ -5,8 +5,12 @@ const NUMBER = '(206) 555-0142';
 const contact = buildContact('Ana Torres', NUMBER);
 const members = buildGroupMembers([contact]);
 
-test('refuses a number that is already in the group in another format', () => {
-  expect(() => assertMemberAllowed(members, '206.555.0142')).toThrow(
+test.each([
+  ['dots', '206.555.0142'],
+  ['non-breaking hyphens', '206\u2011555\u20110142'],
+  ['direction marks', '\u202a(206) 555-0142\u202c'],
+])('refuses a number that is already in the group when written with %s', (_format, number) => {
+  expect(() => assertMemberAllowed(members, number)).toThrow(
     'That number is already in the group, as Ana Torres.',
   );
 });

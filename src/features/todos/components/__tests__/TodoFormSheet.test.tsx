@@ -204,3 +204,21 @@ describe('Undo after deleting a linked to-do', () => {
     expect(listTodos(database)).toEqual([todo]);
   });
 });
+
+test('keeps the typed title when the trip becomes read-only during an edit', async () => {
+  const { device, lifecycle } = await renderTripTab('To-Dos', {
+    entitlement: 'basic',
+    trips: [buildTrip(), buildTrip({ id: 'first', name: 'Lost Coast', startDate: '2027-08-01' })],
+    todoItems: [todo],
+  });
+  await pressButton('Swim, 17:30');
+  await enterText('Title', 'Swim at the lake');
+
+  await runAndFlush(() => {
+    device.setState({ billingScenario: 'expired' });
+    lifecycle.enterForeground();
+  });
+  await screen.findAllByText('This trip is read-only', { includeHiddenElements: true });
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Swim at the lake');
+});
