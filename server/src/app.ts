@@ -42,6 +42,11 @@ export async function buildApp(
     frameworkErrors: sendError,
     return503OnClosing: false,
   });
+  // Node closes only the connections that are idle when the shutdown starts. A connection whose
+  // request finishes later would delay the exit until its keep-alive timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {

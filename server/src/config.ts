@@ -16,7 +16,8 @@ export const databaseConfigSchema = z.object({
 });
 
 export const serverConfigSchema = databaseConfigSchema.extend({
-  HOST: z.string().default('localhost'),
+  // For `localhost`, Fastify opens a second listener, whose requests a shutdown does not wait for.
+  HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('must be set').includes('@', 'must contain an email address'),

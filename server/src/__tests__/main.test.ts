@@ -36,25 +36,33 @@ test('two instances on one database serve one sign-in', async context => {
   assert.equal(JSON.parse(await account.text()).email, EMAIL);
 });
 
-test('finishes an upload in progress before it exits on SIGTERM', async context => {
+/** Sends SIGTERM during an upload, and ends the upload once the shutdown has started. */
+async function stopDuringUpload(context: TestContext) {
   server.now = new Date();
   const client = await server.createSubscriber('plus');
   const instance = await startInstance(context);
+  let logText = '';
+  instance.child.stdout?.on('data', chunk => (logText += chunk));
   const { body, response } = openUpload(`${instance.url}/media/photo`, client);
   body.write('first half');
   await waitUntil('the upload to start', () => server.countMediaFiles() === 1);
 
   const exitCode = instance.stop();
-  await waitUntil('the port to close', () =>
-    fetch(instance.url).then(
-      () => false,
-      () => true,
-    ),
-  );
+  await waitUntil('the shutdown to start', () => logText.includes('shutting down'));
   body.end('second half');
+  return { response: await response, exitCode: await exitCode };
+}
 
-  assert.equal((await response)?.statusCode, 200);
-  assert.equal(await exitCode, 0);
+test('finishes an upload in progress after SIGTERM', async context => {
+  const { response } = await stopDuringUpload(context);
+
+  assert.equal(response?.statusCode, 200);
+});
+
+test('exits with code 0 after SIGTERM although a client keeps its connection open', async context => {
+  const { exitCode } = await stopDuringUpload(context);
+
+  assert.equal(exitCode, 0);
 });
 
 test('refuses to start and names each invalid setting', async () => {

@@ -1,9 +1,13 @@
-import { request, type IncomingMessage } from 'node:http';
+import { Agent, request, type IncomingMessage } from 'node:http';
 import type { TestClient } from './testServer';
 
-/** Starts a chunked `PUT` on a real socket. The caller writes and ends `body`. */
+/**
+ * Starts a chunked `PUT` on a new socket, which stays open after the response as a reverse proxy's
+ * does. The caller writes and ends `body`.
+ */
 export function openUpload(url: string, { authorization }: TestClient) {
-  const body = request(url, { method: 'PUT', headers: { authorization } });
+  const agent = new Agent({ keepAlive: true });
+  const body = request(url, { method: 'PUT', headers: { authorization }, agent });
   const response = new Promise<IncomingMessage | undefined>(resolve => {
     body.on('response', message => resolve(message.resume()));
     body.on('error', () => resolve(undefined));
