@@ -4,6 +4,7 @@ import path from 'node:path';
 import { createCodeHasher } from '../../server/src/auth/secrets';
 import { createDatabase } from '../../server/src/database/database';
 import type { Dependencies } from '../../server/src/dependencies';
+import { MINUTE_MS } from '../../server/src/durations';
 import { createSmtpMailer } from '../../server/src/mail/smtpMailer';
 import { openDirectoryMediaStore } from '../../server/src/media/directoryMediaStore';
 import { createTemporaryDatabase } from './devDatabases';
@@ -21,7 +22,8 @@ export interface TestResources {
 
 export async function createTestResources(getNow = (): Date => new Date()): Promise<TestResources> {
   const temporaryDatabase = await createTemporaryDatabase();
-  const database = createDatabase(temporaryDatabase.url);
+  // On a busy machine, concurrent requests wait for the pool longer than the default allows.
+  const database = createDatabase(temporaryDatabase.url, { connectionTimeoutMs: MINUTE_MS });
   const smtp = await startSmtpListener();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'ridgenote-test-media-'));
   return {

@@ -16,7 +16,7 @@ const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 runCommand(async () => {
   const config = readConfig(serverConfigSchema);
   await migrateDatabase(config.DATABASE_URL);
-  const database = createDatabase(config.DATABASE_URL, QUERY_TIMEOUT_MS);
+  const database = createDatabase(config.DATABASE_URL, { queryTimeoutMs: QUERY_TIMEOUT_MS });
   const app = await buildApp(
     {
       database,

@@ -2,52 +2,58 @@ import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
 import { findOrCreateAccount } from '../database/accounts';
 import { createDatabase, DatabaseUnavailableError, type Database } from '../database/database';
-import { startDatabaseProxy } from './support/databaseProxy';
+import { startTcpProxy, type TcpProxy } from './support/tcpProxy';
 import { assertError, EMAIL, setUpTestServer } from './support/testServer';
 
-const QUERY_TIMEOUT_MS = 2000;
+const QUERY_TIMEOUT_MS = 200;
 
 const server = setUpTestServer();
-let proxy: Awaited<ReturnType<typeof startDatabaseProxy>>;
+let proxy: TcpProxy;
 let database: Database;
 
 beforeEach(async () => {
-  proxy = await startDatabaseProxy(server.resources.databaseUrl);
-  database = createDatabase(proxy.url, QUERY_TIMEOUT_MS);
+  proxy = await startTcpProxy(server.resources.databaseUrl);
+  database = createDatabase(proxy.url);
   await database.checkConnection();
   await server.rebuildApp({ database });
 });
 
 afterEach(async () => {
   await database.close();
-  proxy.stopListening();
+  proxy.close();
 });
 
 test('the health check fails while the database is down', async () => {
-  proxy.stopListening();
+  proxy.startOutage();
 
   assertError(await server.app.inject('/health'), 503, 'database_unavailable');
 });
 
 test('an outage is not reported as an invalid session', async () => {
   const client = await server.createSubscriber('plus');
-  proxy.stopListening();
+  proxy.startOutage();
 
   assertError(await client.get('/account'), 503, 'database_unavailable');
 });
 
-test('a query that is never answered times out', async () => {
-  proxy.pauseConnections();
+test('a query that is never answered times out', async context => {
+  const databaseWithTimeout = createDatabase(proxy.url, { queryTimeoutMs: QUERY_TIMEOUT_MS });
+  context.after(databaseWithTimeout.close);
 
-  assertError(await server.app.inject('/health'), 503, 'database_unavailable');
+  const result = databaseWithTimeout.runTransaction(transaction => {
+    proxy.pauseConnections();
+    return transaction.query('SELECT 1');
+  });
+
+  await assert.rejects(result, DatabaseUnavailableError);
 });
 
 test('recovers when the database is back', async () => {
   const client = await server.createSubscriber('plus');
-  proxy.stopListening();
+  proxy.startOutage();
   await client.get('/account');
 
-  await proxy.resumeListening();
+  proxy.endOutage();
 
   assert.equal((await client.get('/account')).statusCode, 200);
 });

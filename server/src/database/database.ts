@@ -1,7 +1,7 @@
 import { DatabaseError, Pool, type PoolClient, type QueryResultRow } from 'pg';
 import { SECOND_MS } from '../durations';
 
-const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
+const DEFAULT_CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 const UNAVAILABLE_SQL_STATE = /^(08|53|57)/;
 
@@ -15,6 +15,13 @@ export interface Database extends Queryable {
   runTransaction<Result>(action: (transaction: Queryable) => Promise<Result>): Promise<Result>;
   checkConnection(): Promise<void>;
   close(): Promise<void>;
+}
+
+interface DatabaseTimeouts {
+  /** Includes the wait for a free connection of the pool. */
+  connectionTimeoutMs?: number;
+  /** Unlimited by default. */
+  queryTimeoutMs?: number;
 }
 
 export class DatabaseUnavailableError extends Error {
@@ -45,10 +52,13 @@ function wrapClient(client: PoolClient): Queryable {
 }
 
 /** Returns a pool that connects on demand, so it recovers when PostgreSQL restarts. */
-export function createDatabase(databaseUrl: string, queryTimeoutMs?: number): Database {
+export function createDatabase(
+  databaseUrl: string,
+  { connectionTimeoutMs = DEFAULT_CONNECTION_TIMEOUT_MS, queryTimeoutMs }: DatabaseTimeouts = {},
+): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: connectionTimeoutMs,
     query_timeout: queryTimeoutMs,
     statement_timeout: queryTimeoutMs,
     idle_in_transaction_session_timeout: queryTimeoutMs,

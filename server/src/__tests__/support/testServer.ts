@@ -105,7 +105,8 @@ class TestServer {
       const rows = await this.database.query(`SELECT * FROM ${tableName}`);
       values.push(...rows.flatMap(Object.values));
     }
-    return values.join('\n');
+    // A query without ORDER BY can return equal rows in another order.
+    return values.map(String).sort().join('\n');
   }
 
   async resetState() {

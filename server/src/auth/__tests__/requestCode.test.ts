@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startSmtpListener, TEST_MAIL_FROM } from '../../../../dev/backend/smtpListener';
+import { TEST_MAIL_FROM } from '../../../../dev/backend/smtpListener';
+import { startTcpProxy } from '../../__tests__/support/tcpProxy';
 import {
   assertError,
   EMAIL,
@@ -138,10 +139,11 @@ test('limits by the address that a trusted proxy appended', async () => {
   assertError(response, 429, 'rate_limited');
 });
 
-test('reports mail_unavailable when the SMTP server is down', async () => {
-  const smtp = await startSmtpListener();
-  await server.rebuildApp({ mailer: createSmtpMailer(smtp.url, TEST_MAIL_FROM) });
-  await smtp.close();
+test('reports mail_unavailable when the SMTP server is down', async context => {
+  const proxy = await startTcpProxy(server.resources.smtp.url);
+  context.after(proxy.close);
+  await server.rebuildApp({ mailer: createSmtpMailer(proxy.url, TEST_MAIL_FROM) });
+  proxy.startOutage();
 
   assertError(await server.requestCode(), 503, 'mail_unavailable');
 });

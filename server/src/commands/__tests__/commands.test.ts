@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startDatabaseProxy } from '../../__tests__/support/databaseProxy';
 import { runScript } from '../../__tests__/support/runScript';
+import { startTcpProxy } from '../../__tests__/support/tcpProxy';
 import { createTemporaryDirectory } from '../../__tests__/support/temporaryFiles';
 import { EMAIL, setUpTestServer } from '../../__tests__/support/testServer';
 
@@ -43,9 +43,10 @@ for (const { args, expectedOutput } of [
   });
 }
 
-test('a command names DATABASE_URL in one line when PostgreSQL is unreachable', async () => {
-  const proxy = await startDatabaseProxy(server.resources.databaseUrl);
-  proxy.stopListening();
+test('a command names DATABASE_URL in one line when PostgreSQL is unreachable', async context => {
+  const proxy = await startTcpProxy(server.resources.databaseUrl);
+  context.after(proxy.close);
+  proxy.startOutage();
 
   const { output } = await setEntitlement([EMAIL, 'free'], proxy.url);
 
