@@ -37,7 +37,7 @@ test('a hiker signs in, starts a trial, signs out and deletes the account', asyn
     await app.tapButton('Subscription, Free');
     await app.tapButton('Start 7-day free trial');
 
-    await expect(page.getByText('Free trial is active')).toBeVisible();
+    await expect(page.getByText('You’re on the free trial')).toBeVisible();
     const response = await requestAccount(backend, firstToken);
     expect(await response.json()).toMatchObject({ entitlement: 'trial' });
   });
@@ -57,7 +57,7 @@ test('a hiker signs in, starts a trial, signs out and deletes the account', asyn
     await app.tapButton('Delete account');
     await app.tapButton('Delete');
 
-    await expect(page.getByText('Account deleted')).toBeVisible();
+    await expect(page.getByText('No account')).toBeVisible();
     expect((await requestAccount(backend, otherSession.token)).status).toBe(401);
   });
 
@@ -95,7 +95,7 @@ test('tapping the Plus column and subscribing gives the account Plus', async ({
   await page.getByRole('radio', { name: 'Plus' }).tap();
   await app.tapButton('Subscribe to Plus');
 
-  await expect(page.getByText('Plus is active')).toBeVisible();
+  await expect(page.getByText('You’re on Plus')).toBeVisible();
   const response = await requestAccount(backend, await readToken(page));
   expect(await response.json()).toMatchObject({ entitlement: 'plus' });
 });
