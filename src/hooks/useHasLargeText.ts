@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_LARGE_FONT_SCALE = 1.25;
+const MIN_LARGE_FONT_SCALE = 1.2;
 
 /** Whether the system's text size leaves too little width for two texts side by side. */
 export function useHasLargeText(): boolean {
