@@ -230,5 +230,5 @@ export type TextVariant = keyof typeof typography;
 export const MAX_FONT_SCALE = 2;
 /** Headings stop growing at this size, so that a long word fits a 360-point screen. */
 export const MAX_FONT_SIZE = 34;
-/** The largest font scale in bars and badges, whose height is bounded. */
+/** The largest font scale in bars and badges. Android limits the font size but not the line height. */
 export const MAX_COMPACT_FONT_SCALE = 1.4;

@@ -32,6 +32,8 @@ export function WebView({ ref, html, onMessage, onProcessGone }: WebViewProps): 
       scrollEnabled={false}
       setBuiltInZoomControls={false}
       textInteractionEnabled={false}
+      // Android would otherwise scale the page's text, but not its boxes, by the system's text size.
+      textZoom={100}
     />
   );
 }
