@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayHost } from '../components/modals/Overlay';
 import { IntroScreen } from '../features/auth/screens/IntroScreen';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
@@ -52,6 +53,7 @@ const NAVIGATION_THEMES: Record<ColorScheme, NavigationTheme> = {
 export function RootNavigator(): ReactNode {
   const { colorScheme } = useTheme();
   const { hasCompletedOnboarding } = usePreferences();
+  const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
 
   return (
@@ -62,7 +64,11 @@ export function RootNavigator(): ReactNode {
     >
       {isReady && <BackgroundTasks />}
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animationDuration: durationsMs.normal }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          animationDuration: durationsMs.normal,
+        }}
         screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
       >
         {hasCompletedOnboarding ? (

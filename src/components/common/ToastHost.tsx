@@ -5,10 +5,12 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { createStyles } from '../../theme/createStyles';
 import {
+  durationsMs,
   MAX_COMPACT_FONT_SCALE,
   radii,
   shadows,
@@ -55,12 +57,14 @@ export function ToastCard({ type, message, action }: ToastOptions): ReactNode {
 /** Shows toasts below the top bar, where they cover neither navigation nor the keyboard. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   // The library leaves a hidden toast mounted, where a screen reader could press Undo again.
   const [isVisible, setIsVisible] = useState(false);
 
   return (
     <Toast
       topOffset={insets.top + sizes.topBar}
+      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : durationsMs.normal }}
       onShow={() => setIsVisible(true)}
       onHide={() => setIsVisible(false)}
       config={{
