@@ -8,8 +8,9 @@ import type { TileArchive } from '../../src/api/tiles';
 import type { UnitSystem } from '../../src/utils/units';
 import { addLandmarkIcons } from './icons';
 import { ATTRIBUTION, buildStyle } from './style/buildStyle';
-import { openArchive, registerTiles } from './tiles/archives';
-import { createContourReader, openTerrain } from './tiles/terrain';
+import { openArchive } from './tiles/archives';
+import { openTerrain } from './tiles/terrain';
+import { registerTiles } from './tiles/tileProtocol';
 
 const MAX_ZOOM = 17;
 const WORLD_VIEW = { center: { lon: -45, lat: 5 }, zoom: 0.8 };
@@ -32,9 +33,12 @@ function createStyle(archives: readonly TileArchive[], unitSystem: UnitSystem): 
   const terrainArchives = archives
     .filter(archive => archive.type === 'terrain')
     .map(archive => {
-      const readTile = openTerrain(archive);
-      const readContours = createContourReader(readTile, archive.maxZoom, unitSystem);
-      return { ...archive, url: registerTiles(readTile), contourUrl: registerTiles(readContours) };
+      const { readElevationTile, readContourTile } = openTerrain(archive, unitSystem);
+      return {
+        ...archive,
+        url: registerTiles(readElevationTile),
+        contourUrl: registerTiles(readContourTile),
+      };
     });
   return buildStyle({ bundledUrls, vectorArchives, terrainArchives, unitSystem });
 }
@@ -62,8 +66,10 @@ export async function createMap(): Promise<MapLibreMap> {
   );
   map.addControl(scaleControl, 'bottom-left');
   map.on('error', event => {
-    // The app reads the tiles, so it has already reported a source's failure.
-    if (!('sourceId' in event)) {
+    if ('sourceId' in event) {
+      // The app reports a failed read. MapLibre schedules no frame after one, and `idle` needs a frame.
+      map.triggerRepaint();
+    } else {
       console.error(event.error);
     }
   });

@@ -1,9 +1,6 @@
-/** Longer than the HTTP timeout, because a response may wait for a tile request. */
-const RESPONSE_TIMEOUT_MS = 30_000;
-
 interface PendingRequests<Response> {
-  /** Calls `send` with a new request id. Rejects when no response arrives in time. */
-  sendRequest(send: (requestId: number) => void): Promise<Response>;
+  /** Calls `send` with a new request id. Waits for the response indefinitely, or for `timeoutMs`. */
+  sendRequest(send: (requestId: number) => void, timeoutMs?: number): Promise<Response>;
   /** Ignores a `requestId` that is not pending. */
   resolveRequest(requestId: number, response: Response): void;
 }
@@ -14,15 +11,17 @@ export function createPendingRequests<Response>(): PendingRequests<Response> {
   let lastRequestId = 0;
 
   return {
-    sendRequest(send) {
+    sendRequest(send, timeoutMs) {
       lastRequestId += 1;
       const requestId = lastRequestId;
       let timeoutId: ReturnType<typeof setTimeout>;
       return new Promise<Response>((resolve, reject) => {
-        timeoutId = setTimeout(
-          () => reject(new Error(`request ${requestId} timed out after ${RESPONSE_TIMEOUT_MS} ms`)),
-          RESPONSE_TIMEOUT_MS,
-        );
+        if (timeoutMs !== undefined) {
+          timeoutId = setTimeout(
+            () => reject(new Error(`request ${requestId} timed out after ${timeoutMs} ms`)),
+            timeoutMs,
+          );
+        }
         resolvers.set(requestId, resolve);
         send(requestId);
       }).finally(() => {

@@ -15,6 +15,9 @@ import {
 } from '../bridge/messages';
 import { createPendingRequests } from '../bridge/pendingRequests';
 
+/** A page whose process ends during a capture never responds. */
+const SNAPSHOT_TIMEOUT_MS = 30_000;
+
 type RangeRequest = Extract<PageMessage, { type: 'readRange' }>;
 
 interface MapPageListeners {
@@ -57,8 +60,9 @@ export function useMapPage({ onSelect, onMove, onTileError }: MapPageListeners):
     if (status === 'loading' || status === 'failed') {
       throw new UserFacingError('The map hasn’t loaded yet.');
     }
-    return snapshotRequests.sendRequest(requestId =>
-      sendMessage({ type: 'captureSnapshot', requestId }),
+    return snapshotRequests.sendRequest(
+      requestId => sendMessage({ type: 'captureSnapshot', requestId }),
+      SNAPSHOT_TIMEOUT_MS,
     );
   }
 

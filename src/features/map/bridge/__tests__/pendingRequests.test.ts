@@ -14,8 +14,8 @@ test('pairs responses that arrive out of order with their requests', async () =>
   expect(await Promise.all(responses)).toEqual(['first', 'second']);
 });
 
-test('rejects a request that gets no response', async () => {
-  const response = createPendingRequests().sendRequest(() => {});
+test('rejects a request that gets no response within its timeout', async () => {
+  const response = createPendingRequests().sendRequest(() => {}, 1000);
 
   jest.runAllTimers();
 
