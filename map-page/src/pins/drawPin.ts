@@ -8,6 +8,8 @@ const FONT = `600 14px ${FONT_FAMILY}, sans-serif`;
 const BASELINE_OFFSET = 4.6;
 const BADGE_HEIGHT = 24;
 const BADGE_TEXT_PADDING = 4;
+const BODY_PADDING = 6;
+const COMPACT_BODY_PADDING = 2.5;
 const ICON_SIZE = 14;
 const NAME_GAP = 7;
 const MAX_NAME_WIDTH = 120;
@@ -41,12 +43,12 @@ function truncateName(name: string): string {
   return label;
 }
 
-export function measurePin({ badge, name }: PinAppearance): PinMetrics {
+export function measurePin({ badge, name, isHighlighted }: PinAppearance): PinMetrics {
   const numberWidth = typeof badge === 'number' ? measureText(String(badge)) : 0;
   const badgeWidth = Math.max(BADGE_HEIGHT, numberWidth + 2 * BADGE_TEXT_PADDING);
   const label = name === null ? '' : truncateName(name);
   const labelWidth = name === null ? 0 : measureText(label) + 2 * NAME_GAP;
-  const padding = name === null ? 2.5 : 6;
+  const padding = name === null && !isHighlighted ? COMPACT_BODY_PADDING : BODY_PADDING;
   return {
     width: badgeWidth + labelWidth + 2 * padding,
     height: BADGE_HEIGHT + 2 * padding + POINTER_HEIGHT,

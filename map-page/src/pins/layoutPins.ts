@@ -30,13 +30,13 @@ function removeName(pin: ProjectedPin): ProjectedPin {
   return { ...pin, appearance: { ...pin.appearance, name: null } };
 }
 
-/** Keeps the name of the highlighted pin, and of each pin that then covers no other. */
+/** Keeps the name of each of `pins`, most important first, that then covers no other pin. */
 function fitNames(pins: readonly ProjectedPin[], measurePin: MeasurePin): ProjectedPin[] {
   const createBox = (pin: ProjectedPin): { pin: ProjectedPin; width: number; height: number } => ({
     pin,
     ...measurePin(pin.appearance),
   });
-  const boxes = pins.map(pin => createBox(pin.appearance.isHighlighted ? pin : removeName(pin)));
+  const boxes = pins.map(pin => createBox(removeName(pin)));
 
   pins.forEach((pin, index) => {
     const box = createBox(pin);

@@ -36,8 +36,8 @@ test('gives the room for one name to the more important pin', () => {
   expect(listNames([buildPin(0), buildPin(80)])).toEqual(['Camp', null]);
 });
 
-test('always names the highlighted pin', () => {
-  expect(listNames([buildPin(0, 0, true), buildPin(50)])).toEqual(['Camp', null]);
+test('drops the name of a highlighted pin that would cover its neighbour', () => {
+  expect(listNames([buildPin(0, 0, true), buildPin(50)])).toEqual([null, null]);
 });
 
 test('draws a pin that has no room for its number as a dot', () => {
