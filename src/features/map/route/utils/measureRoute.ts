@@ -85,7 +85,7 @@ function selectVisits(
   return selectedVisits.reverse();
 }
 
-function sumTravelMeters(visits: readonly Visit[]): number {
+export function sumTravelMeters(visits: readonly Visit[]): number {
   return visits.reduce((sum, visit) => sum + Math.abs(visit.travelMeters), 0);
 }
 

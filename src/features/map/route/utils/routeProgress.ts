@@ -1,5 +1,5 @@
 import type { Waypoint } from '../../../../database/schema/waypoints';
-import type { MeasuredRoute } from './measureRoute';
+import { sumTravelMeters, type MeasuredRoute } from './measureRoute';
 
 type PositionRange = [fromMeters: number, toMeters: number];
 
@@ -8,6 +8,7 @@ export interface RouteProgress {
   currentMeters: number;
   /** The stretch of track walked so far; two stretches once a loop has crossed its start. */
   walkedRanges: PositionRange[];
+  /** A stretch that was walked twice counts twice. */
   walkedMeters: number;
 }
 
@@ -25,9 +26,15 @@ export function getRouteProgress(
   }
 
   const { lengthMeters } = trail;
-  const travelMeters = pastVisits.reduce((sum, visit) => sum + visit.travelMeters, 0);
-  const fromMeters = first.positionMeters + Math.min(0, travelMeters);
-  const toMeters = first.positionMeters + Math.max(0, travelMeters);
+  // Unlike a visit's position, this one continues past either end of a loop.
+  let positionMeters = first.positionMeters;
+  let fromMeters = positionMeters;
+  let toMeters = positionMeters;
+  for (const { travelMeters } of pastVisits) {
+    positionMeters += travelMeters;
+    fromMeters = Math.min(fromMeters, positionMeters);
+    toMeters = Math.max(toMeters, positionMeters);
+  }
   const walkedRanges = [-lengthMeters, 0, lengthMeters]
     .map((lapOffset): PositionRange => [
       Math.max(0, fromMeters + lapOffset),
@@ -37,6 +44,6 @@ export function getRouteProgress(
   return {
     currentMeters: current.positionMeters,
     walkedRanges,
-    walkedMeters: Math.min(lengthMeters, Math.abs(travelMeters)),
+    walkedMeters: sumTravelMeters(pastVisits),
   };
 }
