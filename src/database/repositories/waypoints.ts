@@ -1,4 +1,5 @@
 import { and, between, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { clamp } from '../../utils/clamp';
 import type { Database } from '../database';
 import { countRows, insertRows } from '../rows';
 import { todoItems } from '../schema/todoItems';
@@ -96,7 +97,7 @@ function shiftOrders(database: Database, tripId: string, condition: SQL, offset:
 /** Moves the waypoint to `targetOrder`, which is clamped to the trip's range. */
 export function moveWaypoint(database: Database, waypointId: string, targetOrder: number): void {
   const { tripId, order: previousOrder } = getWaypoint(database, waypointId);
-  const order = Math.min(Math.max(targetOrder, 1), countWaypoints(database, tripId));
+  const order = clamp(targetOrder, 1, countWaypoints(database, tripId));
   if (order < previousOrder) {
     shiftOrders(database, tripId, between(waypoints.order, order, previousOrder), 1);
   } else {
@@ -111,13 +112,12 @@ export function reorderWaypoints(
   tripId: string,
   orderedIds: readonly string[],
 ): void {
-  orderedIds.forEach((waypointId, index) => {
-    database
-      .update(waypoints)
-      .set({ order: index + 1 })
-      .where(and(eq(waypoints.tripId, tripId), eq(waypoints.id, waypointId)))
-      .run();
-  });
+  const statement = database
+    .update(waypoints)
+    .set({ order: sql`${sql.placeholder('order')}` })
+    .where(and(eq(waypoints.tripId, tripId), eq(waypoints.id, sql.placeholder('id'))))
+    .prepare();
+  orderedIds.forEach((id, index) => statement.run({ id, order: index + 1 }));
 }
 
 /** Deletes the waypoint and closes the gap in `order`. Linked to-dos stay and lose the link. */
