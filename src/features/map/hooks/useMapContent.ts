@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { Place } from '../../../api/places';
 import type { TileArchive } from '../../../api/tiles';
 import type { Track } from '../../../database/schema/tracks';
@@ -12,6 +12,7 @@ import type {
   PlacePin,
   WaypointPin,
 } from '../bridge/messages';
+import { isImportedWaypoint } from '../route/utils/newWaypoints';
 import { getPlaceSymbol } from '../utils/placeKinds';
 import type { MapPage } from './useMapPage';
 
@@ -39,7 +40,8 @@ export function useMapContent({ status, sendMessage }: MapPage, content: MapCont
   const { archives, waypoints, track, places, selection, location } = content;
   const { top, bottom } = content.insets;
   const { unitSystem } = useFormatters();
-  const waypointCountRef = useRef(waypoints.length);
+  // Keeps the ids of deleted waypoints, so that Undo does not count as an import.
+  const [seenWaypointIds] = useState(() => new Set(waypoints.map(waypoint => waypoint.id)));
   const isReady = status === 'drawing' || status === 'rendered';
   const sendIfReady = useCallback(
     (message: AppMessage) => {
@@ -60,12 +62,12 @@ export function useMapContent({ status, sendMessage }: MapPage, content: MapCont
   );
   useEffect(() => {
     sendIfReady({ type: 'setWaypoints', waypoints: waypoints.map(buildWaypointPin) });
-    const isImport = waypoints.length > waypointCountRef.current + 1;
-    waypointCountRef.current = waypoints.length;
-    if (isImport) {
+    const addedWaypoints = waypoints.filter(waypoint => !seenWaypointIds.has(waypoint.id));
+    addedWaypoints.forEach(waypoint => seenWaypointIds.add(waypoint.id));
+    if (addedWaypoints.some(isImportedWaypoint)) {
       sendIfReady({ type: 'showRoute' });
     }
-  }, [sendIfReady, waypoints]);
+  }, [seenWaypointIds, sendIfReady, waypoints]);
   useEffect(() => {
     sendIfReady({
       type: 'setTrack',

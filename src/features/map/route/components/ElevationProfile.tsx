@@ -4,6 +4,7 @@ import { Card } from '../../../../components/ui/Card';
 import { Text } from '../../../../components/ui/Text';
 import type { Waypoint } from '../../../../database/schema/waypoints';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../../hooks/useHasLargeText';
 import { spacing, type ColorName } from '../../../../theme/tokens';
 import type { MeasuredRoute } from '../utils/measureRoute';
 import { getRouteProgress } from '../utils/routeProgress';
@@ -17,8 +18,13 @@ interface StatisticProps {
 }
 
 function Statistic({ label, value, color }: StatisticProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <View accessible aria-label={`${label}, ${value}`}>
+    <View
+      accessible
+      aria-label={`${label}, ${value}`}
+      style={hasLargeText && styles.statisticColumn}
+    >
       <Text variant="caption" color="muted">
         {label}
       </Text>
@@ -87,4 +93,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  statisticColumn: { minWidth: '48%' },
 });

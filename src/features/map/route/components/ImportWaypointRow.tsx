@@ -4,6 +4,7 @@ import { CheckboxIndicator } from '../../../../components/ui/Checkbox';
 import { Text } from '../../../../components/ui/Text';
 import { Touchable } from '../../../../components/ui/Touchable';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../../hooks/useHasLargeText';
 import { createStyles } from '../../../../theme/createStyles';
 import { radii, spacing } from '../../../../theme/tokens';
 import { formatCoordinates } from '../../utils/coordinates';
@@ -24,6 +25,7 @@ export const ImportWaypointRow = memo(function ImportWaypointRow({
   onToggle,
 }: ImportWaypointRowProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { formatDistance, formatElevation } = useFormatters();
   const { name, elevationMeters, sourceId } = waypoint;
 
@@ -37,6 +39,11 @@ export const ImportWaypointRow = memo(function ImportWaypointRow({
   }
 
   const location = formatLocation();
+  const elevation = elevationMeters !== null && (
+    <Text variant="detail" color="label">
+      {formatElevation(elevationMeters)}
+    </Text>
+  );
   return (
     <Touchable
       role="checkbox"
@@ -53,12 +60,9 @@ export const ImportWaypointRow = memo(function ImportWaypointRow({
         <Text variant="caption" color={positionMeters === null ? 'warning' : 'muted'}>
           {location}
         </Text>
+        {hasLargeText && elevation}
       </View>
-      {elevationMeters !== null && (
-        <Text variant="detail" color="label">
-          {formatElevation(elevationMeters)}
-        </Text>
-      )}
+      {!hasLargeText && elevation}
     </Touchable>
   );
 });

@@ -11,6 +11,7 @@ interface RouteImportFooterProps {
   routeImport: RouteImport;
   /** How many more waypoints the trip may hold. */
   allowedCount: number;
+  isImporting: boolean;
   onTrimSelection(): void;
   onImport(routeImport: RouteImport): void;
 }
@@ -18,6 +19,7 @@ interface RouteImportFooterProps {
 export function RouteImportFooter({
   routeImport,
   allowedCount,
+  isImporting,
   onTrimSelection,
   onImport,
 }: RouteImportFooterProps): ReactNode {
@@ -26,6 +28,9 @@ export function RouteImportFooter({
   const hasRemainingQuota = allowedCount > 0;
 
   function getActionLabel(): string | null {
+    if (isImporting) {
+      return 'Importing';
+    }
     if (newWaypoints.length > 0) {
       return `Import ${formatCount(newWaypoints.length, 'waypoint')}${newTrack ? ' and track' : ''}`;
     }
@@ -56,6 +61,7 @@ export function RouteImportFooter({
       <Button
         label={actionLabel ?? 'Nothing to import'}
         isDisabled={actionLabel === null}
+        isLoading={isImporting}
         onPress={() => onImport(routeImport)}
       />
     </FileImportFooter>

@@ -22,6 +22,7 @@ export interface RouteImportPreviewProps {
   saved: SavedRoute;
   /** How many more waypoints the trip may hold. */
   allowedCount: number;
+  isImporting: boolean;
   onImport(routeImport: RouteImport): void;
 }
 
@@ -33,6 +34,7 @@ export function RouteImportPreview({
   file,
   saved,
   allowedCount,
+  isImporting,
   onImport,
 }: RouteImportPreviewProps): ReactNode {
   const { formatCount } = useFormatters();
@@ -111,6 +113,7 @@ export function RouteImportPreview({
           orderingTrail: route && options.isTripReordered ? route.trail : null,
         }}
         allowedCount={allowedCount}
+        isImporting={isImporting}
         onTrimSelection={() =>
           setSelectedIds(collectSourceIds(selectedWaypoints.slice(0, allowedCount)))
         }
@@ -122,5 +125,5 @@ export function RouteImportPreview({
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm },
-  sectionHeader: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  sectionHeader: { flexWrap: 'wrap', rowGap: 0, paddingLeft: spacing.lg, paddingRight: spacing.xs },
 });

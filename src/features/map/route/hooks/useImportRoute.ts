@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { showToast } from '../../../../components/common/toasts';
 import { saveTrack } from '../../../../database/repositories/tracks';
 import {
@@ -8,8 +9,8 @@ import {
 } from '../../../../database/repositories/waypoints';
 import { tracks } from '../../../../database/schema/tracks';
 import { waypoints } from '../../../../database/schema/waypoints';
-import type { DatabaseMutation } from '../../../../hooks/useDatabaseMutation';
 import { useServices } from '../../../../services/ServicesContext';
+import { yieldToEventLoop } from '../../../../utils/yieldToEventLoop';
 import { useLimitedMutation } from '../../../subscription/hooks/useLimitedMutation';
 import type { GpxTrack } from '../../utils/parseGpx';
 import type { ImportedWaypoint } from '../utils/newWaypoints';
@@ -24,10 +25,17 @@ export interface RouteImport {
   orderingTrail: Trail | null;
 }
 
-export function useImportRoute(tripId: string): DatabaseMutation<RouteImport> {
-  const { createId } = useServices();
+interface RouteImporter {
+  /** Stays true after a successful import, so that it cannot be repeated while the screen closes. */
+  isImporting: boolean;
+  importRoute(routeImport: RouteImport): void;
+}
 
-  return useLimitedMutation({
+export function useImportRoute(tripId: string, onImported: () => void): RouteImporter {
+  const { createId } = useServices();
+  const [isWriting, setIsWriting] = useState(false);
+  const [isImported, setIsImported] = useState(false);
+  const writeRoute = useLimitedMutation({
     operation: 'importRoute',
     tables: [tracks, waypoints],
     write(transaction, { newWaypoints, newTrack, orderingTrail }: RouteImport, guard) {
@@ -48,6 +56,19 @@ export function useImportRoute(tripId: string): DatabaseMutation<RouteImport> {
         reorderWaypoints(transaction, tripId, orderedIds);
       }
     },
-    onWritten: () => showToast({ type: 'success', message: 'Route imported' }),
+    onWritten() {
+      setIsImported(true);
+      showToast({ type: 'success', message: 'Route imported' });
+    },
   });
+
+  async function importRoute(routeImport: RouteImport): Promise<void> {
+    setIsWriting(true);
+    // SQLite is synchronous: nothing renders during the write, so the busy state must render first.
+    await yieldToEventLoop();
+    writeRoute(routeImport, onImported);
+    setIsWriting(false);
+  }
+
+  return { isImporting: isWriting || isImported, importRoute };
 }

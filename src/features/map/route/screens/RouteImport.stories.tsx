@@ -28,6 +28,7 @@ const meta = {
     state: buildReadyState(),
     saved: { track: null, waypoints: [] },
     allowedCount: Infinity,
+    isImporting: false,
     ...createCallbacks('onPickFile', 'onImport', 'onClose'),
   },
 } satisfies Meta<typeof RouteImportScreenView>;
@@ -50,7 +51,13 @@ export const Failed: Story = {
 
 export const Preview: Story = {};
 
+export const Importing: Story = { args: { isImporting: true } };
+
 export const FreeLimit: Story = { args: { allowedCount: 5 } };
+
+export const FreeLimitReached: Story = { args: { allowedCount: 0 } };
+
+export const TrackOnly: Story = { args: { state: buildReadyState({ waypoints: [] }) } };
 
 export const WaypointsOnly: Story = { args: { state: buildReadyState({ tracks: [] }) } };
 

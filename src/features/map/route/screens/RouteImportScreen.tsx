@@ -6,7 +6,7 @@ import type { RootScreenProps } from '../../../../navigation/types';
 import { useEntitlement } from '../../../subscription/hooks/useEntitlement';
 import { getAllowedCount } from '../../../subscription/utils/limits';
 import { parseGpxInChunks } from '../../utils/parseGpx';
-import { useImportRoute, type RouteImport } from '../hooks/useImportRoute';
+import { useImportRoute } from '../hooks/useImportRoute';
 import { useTrack } from '../hooks/useTrack';
 import { buildRouteFile } from '../utils/routeFile';
 import { RouteImportScreenView } from './RouteImportScreen.view';
@@ -23,7 +23,7 @@ export function RouteImportScreen({
   // Read once, so that the preview does not rebuild itself around its own import while closing.
   const [saved] = useState(() => ({ track, waypoints: listWaypoints(database, tripId) }));
   const waypointLimit = getAllowedCount(useEntitlement(), 'waypoints');
-  const importRoute = useImportRoute(tripId);
+  const { isImporting, importRoute } = useImportRoute(tripId, () => navigation.goBack());
   const { state, pickFile } = useFileImport({
     operation: 'readGpx',
     maxMegabytes: MAX_GPX_MEGABYTES,
@@ -32,20 +32,14 @@ export function RouteImportScreen({
     parse: async (text, onProgress) => buildRouteFile(await parseGpxInChunks(text, onProgress)),
   });
 
-  function handleImport(routeImport: RouteImport): void {
-    // The button can be tapped again during the closing transition.
-    if (navigation.isFocused()) {
-      importRoute(routeImport, () => navigation.goBack());
-    }
-  }
-
   return (
     <RouteImportScreenView
       state={state}
       saved={saved}
       allowedCount={Math.max(0, waypointLimit - saved.waypoints.length)}
+      isImporting={isImporting}
       onPickFile={pickFile}
-      onImport={handleImport}
+      onImport={importRoute}
       onClose={() => navigation.goBack()}
     />
   );

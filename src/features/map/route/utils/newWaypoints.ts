@@ -1,7 +1,13 @@
 import type { Waypoint } from '../../../../database/schema/waypoints';
 import type { GpxWaypoint } from '../../utils/parseGpx';
 
+const SOURCE_ID_PREFIX = 'gpx:';
+
 export type ImportedWaypoint = GpxWaypoint & Pick<Waypoint, 'sourceId'>;
+
+export function isImportedWaypoint({ sourceId }: Waypoint): boolean {
+  return sourceId.startsWith(SOURCE_ID_PREFIX);
+}
 
 /** Names repeat at different coordinates, and a camp and its spring can share coordinates. */
 function getWaypointKey({ lat, lon, name }: GpxWaypoint): string {
@@ -23,7 +29,7 @@ function assignSourceIds(waypoints: readonly GpxWaypoint[]): ImportedWaypoint[] 
   const countOccurrence = createOccurrenceCounter();
   return waypoints.map(waypoint => ({
     ...waypoint,
-    sourceId: `gpx:${countOccurrence(waypoint)}:${getWaypointKey(waypoint)}`,
+    sourceId: `${SOURCE_ID_PREFIX}${countOccurrence(waypoint)}:${getWaypointKey(waypoint)}`,
   }));
 }
 

@@ -1,8 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGpxText, LOOP_TRACK, LOOP_WAYPOINTS } from '../../../../../../dev/fixtures/gpx';
 import { buildWaypoint, TRIP_ID } from '../../../../../../dev/fixtures/records';
 import type { Seed } from '../../../../../../dev/fixtures/seed';
-import { pressButton, pressControl, renderTripTab } from '../../../../../../dev/testing/renderApp';
+import {
+  pressButton,
+  pressControl,
+  renderTripTab,
+  runAndFlush,
+} from '../../../../../../dev/testing/renderApp';
 import type { Database } from '../../../../../database/database';
 import { findTrack } from '../../../../../database/repositories/tracks';
 import { listWaypoints } from '../../../../../database/repositories/waypoints';
@@ -48,6 +53,15 @@ describe('waypoints', () => {
     await pressButton('Import 3 waypoints and track');
 
     expect(listWaypointNames(database)).toEqual(['Mowich Lake', 'Longmire', 'Golden Lakes']);
+  });
+
+  test('follow a reversed track', async () => {
+    const { database } = await openGpx(ROUTE_GPX);
+
+    await pressControl('switch', 'Reverse direction');
+    await pressButton('Import 3 waypoints and track');
+
+    expect(listWaypointNames(database)).toEqual(['Longmire', 'Mowich Lake', 'Golden Lakes']);
   });
 
   test('are left out when unticked', async () => {
@@ -103,14 +117,13 @@ describe('track', () => {
     expect(findTrack(database, TRIP_ID)?.name).toBe('Spur');
   });
 
-  test('is reversed together with the waypoints', async () => {
+  test('is saved in the reverse direction on request', async () => {
     const { database } = await openGpx(ROUTE_GPX);
 
     await pressControl('switch', 'Reverse direction');
     await pressButton('Import 3 waypoints and track');
 
     expect(findTrack(database, TRIP_ID)?.points).toEqual([...LOOP_TRACK.points].reverse());
-    expect(listWaypointNames(database)).toEqual(['Longmire', 'Mowich Lake', 'Golden Lakes']);
   });
 });
 
@@ -149,6 +162,35 @@ describe('free limit', () => {
 
     expect(listWaypointNames(database)).toHaveLength(7);
   });
+});
+
+describe('the import button', () => {
+  test('is busy before the write starts', async () => {
+    await openGpx(ROUTE_GPX);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Import 3 waypoints and track' }));
+
+    expect(screen.getByRole('button', { name: 'Importing' })).toBeBusy();
+    // The write must finish before teardown.
+    await runAndFlush();
+  });
+
+  test('is enabled again after a refused write', async () => {
+    await openGpx(buildGpxText(LOOP_WAYPOINTS, null));
+    await pressButton('Import 7 waypoints');
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: 'Import 7 waypoints' })).toBeEnabled();
+  });
+});
+
+test('the map moves to a single imported waypoint', async () => {
+  const { mapPage } = await openGpx(buildGpxText([longmire], null));
+
+  await pressButton('Import 1 waypoint');
+
+  expect(mapPage.receivedMessages.at(-1)).toEqual({ type: 'showRoute' });
 });
 
 test('a file that was imported before has nothing to import', async () => {
