@@ -43,7 +43,7 @@ function parsePair(text: string): Coordinates | null {
  * and optional minutes and seconds. Returns null for anything else.
  */
 export function parseCoordinates(input: string): Coordinates | null {
-  const text = input.trim().toUpperCase().replace(/[−–]/g, '-');
+  const text = input.replace(/[()]/g, ' ').replace(/[−–]/g, '-').trim().toUpperCase();
   const hasDecimalPoint = text.includes('.');
   const coordinates = parsePair(hasDecimalPoint ? text : text.replace(/(\d),(\d+)/g, '$1.$2'));
   const isInRange =
