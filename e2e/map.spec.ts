@@ -30,6 +30,14 @@ async function tapCenteredPin(page: Page) {
   }).toPass();
 }
 
+/** Holds a finger on `point` until the card of the dropped pin opens. */
+async function dropPin(page: Page, point: TouchPoint) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] });
+  await page.getByRole('heading', { name: 'Dropped pin' }).waitFor();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 /** Returns a vertical path of `distance` pixels from the centre of `locator`. */
 async function buildDragPath(locator: Locator, distance: number): Promise<TouchPoint[]> {
   const { x, y, width, height } = await locator.boundingBox();
@@ -101,7 +109,7 @@ test('a waypoint named with markup is a pin like any other', async ({ app, page 
 test('a long press drops a pin that becomes a waypoint', async ({ app, page }) => {
   await openMap(app, page, { waypoints: [buildWaypoint()] });
 
-  await app.dragFinger([{ x: 100, y: 320 }], 1500);
+  await dropPin(page, { x: 100, y: 320 });
   await app.tapButton('Add waypoint');
   await page.getByLabel('Name', { exact: true }).fill('Camp');
   await app.tapButton('Add to route');
@@ -134,7 +142,7 @@ test('a saved snapshot shows the track', async ({ app, page }) => {
   await app.tapButton('Snapshot region');
   await page.getByLabel('Caption').fill('The whole loop');
   await app.tapButton('Save to trip');
-  await page.getByText('Snapshot saved').waitFor();
+  await page.getByLabel('Caption').waitFor({ state: 'detached' });
 
   expect(countRoutePixels((await readSavedJpeg(page)).data)).toBeGreaterThan(300);
 });

@@ -17,7 +17,7 @@ test('a route imported offline exports in trail order after a restart', async ({
   await app.tapButton('Import GPX');
   await app.pickFile('Choose file', 'wonderland.gpx', gpxText);
   await app.tapButton('Import 7 waypoints and track');
-  await page.getByText('Route imported').waitFor();
+  await page.getByText('Next waypoint · 1 of 7').waitFor();
 
   await app.reloadApp();
   await app.openTrip('Map');
