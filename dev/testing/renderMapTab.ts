@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Place } from '../../src/api/places';
 import { listWaypoints } from '../../src/database/repositories/waypoints';
 import type { PageMessage } from '../../src/features/map/bridge/messages';
@@ -22,6 +22,14 @@ export async function renderMapTab(seed: Seed = {}, places: Place[] = [buildPlac
 export async function searchPlaces(text: string) {
   await enterText('Search places', text);
   await waitFor(() => expect(screen.queryAllByText('Searching…').length).toBe(0));
+}
+
+/** Performs a screen reader's action on the drag handle of the waypoint `name`. */
+export function performMoveAction(name: string, actionName: 'moveUp' | 'moveDown') {
+  const handle = screen.getByRole('button', { name: `Reorder ${name}` });
+  return runAndFlush(() =>
+    fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
 }
 
 export function sendFromPage({ mapPage }: TestServices, message: PageMessage) {

@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { SearchField } from '../../../components/ui/SearchField';
 import { useServices } from '../../../services/ServicesContext';
 import { useTheme } from '../../../theme/ThemeContext';
-import { MAX_COMPACT_FONT_SCALE, radii, shadows, sizes, spacing } from '../../../theme/tokens';
+import { radii, shadows, sizes, spacing } from '../../../theme/tokens';
 
 interface MapTopBarProps {
   searchText: string;
@@ -42,7 +42,6 @@ export function MapTopBar({
         <SearchField
           label="Search places"
           value={searchText}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           onChangeText={onChangeSearchText}
           onFocus={() => onSearchFocusChange(true)}
           onBlur={() => onSearchFocusChange(false)}

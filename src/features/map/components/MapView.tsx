@@ -6,7 +6,7 @@ import { Text } from '../../../components/ui/Text';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/ThemeContext';
-import { spacing } from '../../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../../theme/tokens';
 import { useMapContent, type MapContent } from '../hooks/useMapContent';
 import type { MapPage } from '../hooks/useMapPage';
 
@@ -36,10 +36,20 @@ export function MapView({ page, ...content }: MapViewProps): ReactNode {
       )}
       {page.status === 'failed' && (
         <View style={coverStyle}>
-          <Text role="alert" variant="subheading" align="center">
+          <Text
+            role="alert"
+            variant="subheading"
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             Couldn’t show the map
           </Text>
-          <Text variant="detail" color="label" align="center">
+          <Text
+            variant="detail"
+            color="label"
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             Your waypoints are still listed below.
           </Text>
           <Button label="Reload map" variant="secondary" size="small" onPress={page.reloadPage} />

@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { createStyles } from '../../../theme/createStyles';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '../../../theme/tokens';
+import { CollapsibleButton } from './CollapsibleButton';
 
 interface PinCardProps {
   tile: ReactNode;
@@ -53,11 +54,10 @@ export function PinCard({
       </View>
       <View style={styles.buttons}>
         <Button {...mainButton} size="small" style={styles.button} />
-        <Button
+        <CollapsibleButton
           label="Snapshot region"
           icon={Scan}
           variant="secondary"
-          size="small"
           onPress={onSnapshot}
           style={styles.button}
         />

@@ -11,6 +11,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Text } from '../../../components/ui/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useTheme } from '../../../theme/ThemeContext';
 import { sizes, spacing } from '../../../theme/tokens';
 import { MAX_QUERY_LENGTH, type PlaceSearch, type SearchFailure } from '../hooks/usePlaceSearch';
@@ -62,6 +63,7 @@ interface PlaceResultsProps {
 export function PlaceResults({ search, selectedPlace, onOpenPlace }: PlaceResultsProps): ReactNode {
   const formatters = useFormatters();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
 
   if (search.status === 'searching') {
     return (
@@ -78,7 +80,9 @@ export function PlaceResults({ search, selectedPlace, onOpenPlace }: PlaceResult
     const { icon, title, message, isRetryable } = FAILURES[search.status];
     return (
       <View style={styles.message}>
-        <IconTile icon={icon} tone={isRetryable ? 'warning' : 'neutral'} size={sizes.control} />
+        {!hasLargeText && (
+          <IconTile icon={icon} tone={isRetryable ? 'warning' : 'neutral'} size={sizes.control} />
+        )}
         <View accessible role="alert" style={styles.text}>
           <Text variant="subheading" align="center">
             {title}

@@ -1,13 +1,13 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import type { Waypoint } from '../../../database/schema/waypoints';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '../../../theme/tokens';
 import type { MeasuredRoute } from '../route/utils/measureRoute';
 import { findNextWaypoint, formatLegHeading, getLeg } from '../utils/legs';
+import { CollapsibleButton } from './CollapsibleButton';
 
 /** The longest name that fits beside the button in large type. */
 const MAX_LARGE_TITLE_LENGTH = 16;
@@ -71,12 +71,11 @@ export function RouteHeader({ waypoints, route, onNavigate }: RouteHeaderProps):
         </Text>
       </View>
       {nextWaypoint && (
-        <Button
+        <CollapsibleButton
           label="Navigate"
           icon={Navigation}
-          size="small"
+          variant="primary"
           onPress={() => onNavigate(nextWaypoint)}
-          style={styles.button}
         />
       )}
     </View>
@@ -92,5 +91,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   text: { flex: 1 },
-  button: { maxWidth: '50%' },
 });

@@ -1,6 +1,6 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import type { SheetAction } from '../../../components/modals/ActionSheet';
@@ -48,10 +48,14 @@ export function WaypointList({
 }: WaypointListProps): ReactNode {
   const formatters = useFormatters();
   const [listGesture] = useState(() => Gesture.Pan());
+  const listRef = useRef<FlatList<Waypoint>>(null);
   const [query, setQuery] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   // Fixed when the list opens, so that ticking a waypoint does not shift the rows.
   const [maxHiddenCount, setMaxHiddenCount] = useState(() => countEarlierWaypoints(waypoints));
   const isFiltered = query.trim() !== '';
+  // The field moves to the top of the list, which leaves room for its matches above the keyboard.
+  const isSearching = isSearchFocused || isFiltered;
   const hiddenCount = isFiltered ? 0 : Math.min(maxHiddenCount, countEarlierWaypoints(waypoints));
   const nextWaypoint = findNextWaypoint(waypoints);
   const rows = useMemo(
@@ -87,17 +91,26 @@ export function WaypointList({
     }
   }
 
+  function handleSearchFocus(): void {
+    setIsSearchFocused(true);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    onSearchFocus();
+  }
+
   const header = (
     <View>
-      {banner && <View style={styles.section}>{banner}</View>}
-      {route && <ElevationProfile route={route} waypoints={waypoints} style={styles.section} />}
-      {(isLongList(waypoints) || isFiltered) && (
+      {banner && !isSearching && <View style={styles.section}>{banner}</View>}
+      {route && !isSearching && (
+        <ElevationProfile route={route} waypoints={waypoints} style={styles.section} />
+      )}
+      {(isLongList(waypoints) || isSearching) && (
         <View style={[styles.section, styles.toolbar]}>
           <SearchField
             label="Find waypoint"
             value={query}
             onChangeText={setQuery}
-            onFocus={onSearchFocus}
+            onFocus={handleSearchFocus}
+            onBlur={() => setIsSearchFocused(false)}
             style={styles.searchField}
           />
           {hiddenCount > 0 && (
@@ -124,6 +137,7 @@ export function WaypointList({
     <ReorderableList
       // The list stores row positions by index, and showing the earlier rows shifts every index.
       key={maxHiddenCount}
+      ref={listRef}
       data={rows}
       keyExtractor={waypoint => waypoint.id}
       renderItem={renderRow}

@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import type { Waypoint } from '../../../database/schema/waypoints';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/ThemeContext';
 import {
@@ -63,87 +64,98 @@ export const WaypointRow = memo(function WaypointRow({
 }: WaypointRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { id, name, note, order, visited } = waypoint;
   const badgeColors = getBadgeColors(visited, isNext);
 
+  const summary = (
+    <Touchable
+      aria-label={`Waypoint ${order}, ${name}, ${detail}${isReadOnly ? ', read-only' : ''}`}
+      onPress={() => onOpen(waypoint)}
+      style={[styles.summary, hasLargeText ? styles.stackedSummary : styles.fill]}
+    >
+      <View style={[styles.badge, { backgroundColor: colors[badgeColors.background] }]}>
+        <Text
+          variant="captionStrong"
+          color={badgeColors.foreground}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {order}
+        </Text>
+      </View>
+      <View style={styles.fill}>
+        <Text
+          variant="bodyStrong"
+          color={visited ? 'muted' : 'text'}
+          numberOfLines={hasLargeText ? 3 : 2}
+        >
+          {name}
+        </Text>
+        <Text variant="caption" color={isNext ? 'label' : 'muted'}>
+          {detail}
+        </Text>
+        {note !== '' && (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {note}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+
+  // Under large text the name takes the whole width, above the controls.
   return (
-    <View style={[styles.row, isNext && styles.nextRow]}>
-      <Checkbox
-        label={`${name} visited`}
-        isChecked={visited}
-        onChange={isChecked => onSetVisited({ id, visited: isChecked })}
-      />
-      <Touchable
-        aria-label={`Waypoint ${order}, ${name}, ${detail}${isReadOnly ? ', read-only' : ''}`}
-        onPress={() => onOpen(waypoint)}
-        style={styles.summary}
-      >
-        <View style={[styles.badge, { backgroundColor: colors[badgeColors.background] }]}>
-          <Text
-            variant="captionStrong"
-            color={badgeColors.foreground}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
-            {order}
-          </Text>
-        </View>
-        <View style={styles.text}>
-          <Text variant="bodyStrong" color={visited ? 'muted' : 'text'} numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" color={isNext ? 'label' : 'muted'}>
-            {detail}
-          </Text>
-          {note !== '' && (
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {note}
-            </Text>
-          )}
-        </View>
-      </Touchable>
-      <IconButton
-        icon={Navigation}
-        label={`Navigate to ${name}`}
-        color={visited ? 'muted' : 'primary'}
-        iconSize={18}
-        onPress={() => onNavigate(waypoint)}
-      />
-      {isReadOnly && (
-        <View style={styles.lock}>
-          <Icon icon={Lock} color="muted" size={16} />
-        </View>
-      )}
-      {!isReadOnly && listGesture && (
-        <DragHandle
-          label={`Reorder ${name}`}
-          listGesture={listGesture}
-          onMoveBy={offset => onMove({ ...waypoint, order: order + offset })}
+    <View style={[styles.card, isNext && styles.nextCard]}>
+      {hasLargeText && summary}
+      <View style={styles.row}>
+        <Checkbox
+          label={`${name} visited`}
+          isChecked={visited}
+          onChange={isChecked => onSetVisited({ id, visited: isChecked })}
         />
-      )}
+        {hasLargeText ? <View style={styles.fill} /> : summary}
+        <IconButton
+          icon={Navigation}
+          label={`Navigate to ${name}`}
+          color={visited ? 'muted' : 'primary'}
+          iconSize={18}
+          onPress={() => onNavigate(waypoint)}
+        />
+        {isReadOnly && (
+          <View style={styles.lock}>
+            <Icon icon={Lock} color="muted" size={16} />
+          </View>
+        )}
+        {!isReadOnly && listGesture && (
+          <DragHandle
+            label={`Reorder ${name}`}
+            listGesture={listGesture}
+            onMoveBy={offset => onMove({ ...waypoint, order: order + offset })}
+          />
+        )}
+      </View>
     </View>
   );
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  row: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
+  card: {
     marginBottom: 6,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  nextRow: { borderColor: colors.borderSelected, backgroundColor: colors.primaryTint },
+  nextCard: { borderColor: colors.borderSelected, backgroundColor: colors.primaryTint },
+  row: { flexDirection: 'row', alignItems: 'center' },
   summary: {
-    flex: 1,
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingVertical: 7,
   },
+  stackedSummary: { paddingHorizontal: 10, paddingBottom: 0 },
   badge: {
     minWidth: spacing.xl,
     minHeight: spacing.xl,
@@ -152,6 +164,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
-  text: { flex: 1 },
+  fill: { flex: 1 },
   lock: { width: sizes.touchTarget, alignItems: 'center' },
 }));

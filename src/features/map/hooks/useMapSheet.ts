@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
+import { useKeyboardTop } from './useKeyboardTop';
 
 export const SNAP_INDEX = { header: 0, half: 1, full: 2 } as const;
 
@@ -14,7 +15,7 @@ export interface MapSheetState {
   snapIndex: number;
   /** The height of the map that the sheet covers. Above half height the map stays as it was. */
   mapInset: number;
-  /** The part of the sheet that is below the screen's edge; its lists end with this much padding. */
+  /** The part of the sheet below the container's edge or the keyboard. Its lists pad their end by this. */
   hiddenHeight: number;
   setSnapIndex(snapIndex: number): void;
   onContainerLayout(event: LayoutChangeEvent): void;
@@ -26,11 +27,17 @@ interface MapSheetOptions {
   topInset: number;
   /** Identifies what the sheet shows. The sheet returns to half height when it changes. */
   contentKey: string;
-  /** The keyboard would cover the sheet at half height, so it rises to full height. */
-  isTyping: boolean;
+  /** The sheet shows the results of the focused field, so it rises above an open keyboard. */
+  isSearching: boolean;
 }
 
-export function useMapSheet({ topInset, contentKey, isTyping }: MapSheetOptions): MapSheetState {
+/**
+ * Sizes a sheet whose container starts at the top of the screen. The sheet library avoids the
+ * keyboard only for its own input component, which the search field above the map cannot be.
+ */
+export function useMapSheet({ topInset, contentKey, isSearching }: MapSheetOptions): MapSheetState {
+  const keyboardTop = useKeyboardTop();
+  const isTyping = isSearching && keyboardTop !== null;
   const [containerHeight, setContainerHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(MIN_SNAP_DISTANCE);
   const [snapIndex, setSnapIndex] = useState<number>(SNAP_INDEX.half);
@@ -51,13 +58,14 @@ export function useMapSheet({ topInset, contentKey, isTyping }: MapSheetOptions)
     [fullHeight, halfHeight, headerHeight],
   );
   const height = snapHeights[snapIndex] ?? halfHeight;
+  const keyboardOverlap = keyboardTop === null ? 0 : Math.max(0, containerHeight - keyboardTop);
 
   return {
     containerHeight,
     snapHeights,
     snapIndex,
     mapInset: Math.min(height, halfHeight),
-    hiddenHeight: fullHeight - height,
+    hiddenHeight: fullHeight - height + keyboardOverlap,
     setSnapIndex,
     onContainerLayout: event => setContainerHeight(event.nativeEvent.layout.height),
     onHeaderLayout: event =>

@@ -1,6 +1,7 @@
 import { showUndoToast } from '../../../components/common/toasts';
 import type { Database } from '../../../database/database';
 import {
+  countWaypoints,
   deleteWaypoint,
   getWaypoint,
   markUnvisited,
@@ -47,9 +48,11 @@ export function useWaypointMutations(): WaypointMutations {
       write(transaction, { id, name, note, order }: WaypointEdit, guard) {
         const { tripId, order: previousOrder } = getWaypoint(transaction, id);
         guard.assertTripEditable(tripId);
-        guard.assertCountAllowed('waypoints', Math.max(previousOrder, order), tripId);
+        // "Move down" on the last waypoint asks for an order past the end.
+        const nextOrder = Math.min(order, countWaypoints(transaction, tripId));
+        guard.assertCountAllowed('waypoints', Math.max(previousOrder, nextOrder), tripId);
         updateWaypoint(transaction, id, { name, note });
-        moveWaypoint(transaction, id, order);
+        moveWaypoint(transaction, id, nextOrder);
       },
     }),
     setVisited: useDatabaseMutation({

@@ -210,6 +210,14 @@ export const SearchTimeout: Story = {
   args: { search: buildSearch({ text: 'lake', status: 'timeout' }) },
 };
 
+export const SearchTooLong: Story = {
+  args: { search: buildSearch({ text: `${LONG_NAME} ${LONG_NAME}`, status: 'tooLong' }) },
+};
+
+export const SearchRateLimited: Story = {
+  args: { search: buildSearch({ text: 'lake', status: 'rateLimited' }) },
+};
+
 export const SearchOffline: Story = {
   args: { isOffline: true, search: buildSearch({ text: 'lake', status: 'offline' }) },
 };

@@ -22,7 +22,6 @@ import { SelectionCard } from '../components/SelectionCard';
 import { WaypointDetails, type WaypointDetailCallbacks } from '../components/WaypointDetails';
 import { WaypointList } from '../components/WaypointList';
 import type { WaypointRowCallbacks } from '../components/WaypointRow';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import type { MapContent } from '../hooks/useMapContent';
 import type { MapPage } from '../hooks/useMapPage';
 import { SNAP_INDEX, useMapSheet } from '../hooks/useMapSheet';
@@ -57,7 +56,6 @@ export function MapScreenView(props: MapScreenViewProps): ReactNode {
   const { header, waypoints, route, search, selection, editableCount, rowCallbacks } = props;
   const styles = useStyles();
   const topBarBottom = useSafeAreaInsets().top + sizes.topBar;
-  const isKeyboardVisible = useIsKeyboardVisible();
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [topControlsHeight, setTopControlsHeight] = useState(topBarBottom);
   const pin = findSelectedPin(selection, waypoints, search.places);
@@ -66,7 +64,7 @@ export function MapScreenView(props: MapScreenViewProps): ReactNode {
   const sheet = useMapSheet({
     topInset: topBarBottom + spacing.xxs,
     contentKey,
-    isTyping: hasSearch && isSearchFocused && isKeyboardVisible,
+    isSearching: hasSearch && isSearchFocused,
   });
   const readOnlyBanner = (
     <ReadOnlyBanner
@@ -161,7 +159,8 @@ export function MapScreenView(props: MapScreenViewProps): ReactNode {
         state={sheet}
         header={renderSheetHeader()}
         floatingButtons={
-          !pin && (
+          !pin &&
+          props.page.status !== 'failed' && (
             <>
               <IconButton
                 isFloating

@@ -8,6 +8,7 @@ import { TopBar } from '../../../components/common/TopBar';
 import { Button } from '../../../components/ui/Button';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { Text } from '../../../components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/tokens';
 import { captionFormSchema } from '../../media/utils/captionForm';
 import { useStyles } from './SnapshotPreviewScreen.styles';
 
@@ -53,7 +54,12 @@ export function SnapshotPreviewScreenView({
             style={[styles.image, { width: imageWidth, aspectRatio }]}
           />
         </View>
-        <Text variant="detail" color="muted" align="center">
+        <Text
+          variant="detail"
+          color="muted"
+          align="center"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           Save it to use it on a journal page.
         </Text>
       </View>

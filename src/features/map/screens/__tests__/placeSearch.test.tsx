@@ -147,12 +147,20 @@ test('Back leaves the search before it leaves the trip', async () => {
   expect(screen.getByText('Plan your route')).toBeOnTheScreen();
 });
 
-test('rejects a duplicate with "Already added"', async () => {
-  const services = await renderMapTab({ waypoints: [buildWaypoint({ sourceId: 'p42' })] });
+test('answers a duplicate with "Already added"', async () => {
+  await renderMapTab({ waypoints: [buildWaypoint({ sourceId: 'p42' })] });
 
   await addSearchedLake();
 
   expect(await screen.findByText('Already added')).toBeOnTheScreen();
+});
+
+test('does not save a duplicate when the return visit is declined', async () => {
+  const services = await renderMapTab({ waypoints: [buildWaypoint({ sourceId: 'p42' })] });
+
+  await addSearchedLake();
+  await pressButton('Cancel');
+
   expect(listSavedWaypoints(services)).toHaveLength(1);
 });
 

@@ -1,14 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildTrailWaypoints } from '../../../../../dev/fixtures/mapRecords';
 import { buildTrip } from '../../../../../dev/fixtures/records';
 import type { Seed } from '../../../../../dev/fixtures/seed';
+import { enterText, pressButton, pressControl } from '../../../../../dev/testing/renderApp';
 import {
-  enterText,
-  pressButton,
-  pressControl,
-  runAndFlush,
-} from '../../../../../dev/testing/renderApp';
-import { listSavedWaypoints, renderMapTab } from '../../../../../dev/testing/renderMapTab';
+  listSavedWaypoints,
+  performMoveAction,
+  renderMapTab,
+} from '../../../../../dev/testing/renderMapTab';
 
 const LIMIT_TEXT = 'Free includes 5 waypoints per trip.';
 
@@ -50,14 +49,19 @@ test('only the waypoints after the first five are read-only on Free', async () =
 
 test('an editable waypoint cannot change positions with a read-only one', async () => {
   const services = await renderMapTab(OVER_WAYPOINT_LIMIT);
-  const handle = screen.getByRole('button', { name: 'Reorder Mystic Lake' });
 
-  await runAndFlush(() =>
-    fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } }),
-  );
+  await performMoveAction('Mystic Lake', 'moveDown');
 
   expect(await screen.findByText(LIMIT_TEXT)).toBeOnTheScreen();
   expect(listSavedWaypoints(services)).toEqual(buildTrailWaypoints(6));
+});
+
+test('"Move down" on the last of five waypoints does not open the subscription screen', async () => {
+  await renderMapTab({ waypoints: buildTrailWaypoints(5) });
+
+  await performMoveAction('Mystic Lake', 'moveDown');
+
+  expect(screen.queryByText(LIMIT_TEXT)).toBeNull();
 });
 
 test('a read-only trip offers no way to add a waypoint', async () => {

@@ -8,7 +8,11 @@ import {
   restartApp,
   runAndFlush,
 } from '../../../../../dev/testing/renderApp';
-import { listSavedWaypoints, renderMapTab } from '../../../../../dev/testing/renderMapTab';
+import {
+  listSavedWaypoints,
+  performMoveAction,
+  renderMapTab,
+} from '../../../../../dev/testing/renderMapTab';
 
 function listRowLabels() {
   return screen
@@ -110,11 +114,8 @@ test('undoing "Mark all up to here" keeps the earlier ticks', async () => {
 
 test('a screen reader action moves a waypoint up', async () => {
   const services = await renderMapTab({ waypoints: buildTrailWaypoints(3) });
-  const handle = screen.getByRole('button', { name: 'Reorder Golden Lakes' });
 
-  await runAndFlush(() =>
-    fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } }),
-  );
+  await performMoveAction('Golden Lakes', 'moveUp');
 
   expect(listSavedWaypoints(services)[1].name).toBe('Golden Lakes');
 });
@@ -186,6 +187,15 @@ test('searching a long list also finds its earlier waypoints', async () => {
   await enterText('Find waypoint', 'henry’s');
 
   expect(listRowLabels()).toEqual(['Waypoint 2, Indian Henrys Hunting Ground, Visited']);
+});
+
+test('the elevation profile makes room while the list is searched', async () => {
+  const waypoints = buildTrailWaypoints(9);
+  await renderMapTab({ entitlement: 'basic', waypoints, tracks: [buildLoopTrack(waypoints)] });
+
+  await runAndFlush(() => fireEvent(screen.getByLabelText('Find waypoint'), 'focus'));
+
+  expect(screen.queryByLabelText(/^Elevation profile/)).toBeNull();
 });
 
 test('Navigate writes decimal points under a Spanish locale', async () => {
