@@ -7,7 +7,7 @@ import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconTile } from '../../../components/ui/IconTile';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { useIsKeyboardVisible } from '../../map/hooks/useIsKeyboardVisible';
+import { useKeyboardTop } from '../../../hooks/useKeyboardTop';
 import { TripHeader, type TripHeaderProps } from '../../trips/components/TripHeader';
 import { ContactList, type ContactListProps } from '../components/ContactList';
 import { EmptyAddressBook, type EmptyAddressBookProps } from '../components/EmptyAddressBook';
@@ -50,7 +50,7 @@ function GroupContent(props: GroupScreenViewProps): ReactNode {
 export function GroupScreenView(props: GroupScreenViewProps): ReactNode {
   const { header, members, addressBook, onRemoveMember, onOpenMessages, onOpenTemplates } = props;
   // The keyboard leaves room for search results only when the card and the buttons give way.
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardTop() !== null;
   const hasLargeText = useHasLargeText();
   const hasMembers = members.length > 0;
   const hasContactList = !header.isReadOnly && addressBook.contacts.length > 0;

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { useKeyboardTop } from './useKeyboardTop';
+import { useKeyboardTop } from '../../../hooks/useKeyboardTop';
 
 export const SNAP_INDEX = { header: 0, half: 1, full: 2 } as const;
 

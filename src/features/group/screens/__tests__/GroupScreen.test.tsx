@@ -118,7 +118,7 @@ describe('choosing members', () => {
     await renderGroupTab({ groupMembers });
 
     await runAndFlush(() =>
-      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }),
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300, screenY: 500 } }),
     );
 
     expect(screen.queryByRole('button', { name: 'Remove Ana Torres' })).toBeNull();
