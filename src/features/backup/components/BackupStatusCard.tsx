@@ -7,6 +7,7 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import type { AccountBackup } from '../../../database/schema/accountBackups';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles } from '../../../theme/createStyles';
 import { radii, spacing } from '../../../theme/tokens';
 import { useBackupFormatters } from '../hooks/useBackupFormatters';
@@ -35,12 +36,13 @@ function UploadProgress({ uploadedCount, totalCount }: MediaProgress): ReactNode
   );
 }
 
-function UsageRow({ lastSuccessAt, usedBytes, quotaBytes }: BackupUsage): ReactNode {
+function UsageFigures({ lastSuccessAt, usedBytes, quotaBytes }: BackupUsage): ReactNode {
   const styles = useStyles();
   const { formatSize, formatTimestamp } = useBackupFormatters();
+  const isRow = !useHasLargeText();
   return (
-    <View style={styles.usage}>
-      <View accessible style={styles.figure}>
+    <View style={[styles.usage, isRow && styles.usageRow]}>
+      <View accessible style={[styles.figure, isRow && styles.firstColumn]}>
         <Text variant="caption" color="muted">
           Last backup
         </Text>
@@ -49,7 +51,7 @@ function UsageRow({ lastSuccessAt, usedBytes, quotaBytes }: BackupUsage): ReactN
         </Text>
       </View>
       {usedBytes !== null && quotaBytes !== null && (
-        <View accessible style={[styles.figure, styles.secondFigure]}>
+        <View accessible style={[styles.figure, isRow && styles.secondColumn]}>
           <Text variant="caption" color="muted">
             Storage
           </Text>
@@ -70,12 +72,13 @@ export function BackupStatusCard({
 }: BackupStatusCardProps): ReactNode {
   const styles = useStyles();
   const { icon, tone, title, message } = BACKUP_NOTICES[status];
+  const isRow = !useHasLargeText();
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, isRow && styles.headerRow]}>
         <IconTile icon={icon} tone={tone} size={56} />
-        <View accessible aria-live="polite" style={styles.text}>
+        <View accessible aria-live="polite" style={[styles.text, isRow && styles.textInRow]}>
           <Text variant="subheading">{title}</Text>
           <Text variant="detail" color="muted">
             {message}
@@ -86,22 +89,31 @@ export function BackupStatusCard({
         <UploadProgress {...mediaProgress} />
       )}
       {action && <Button size="small" {...action} />}
-      {usage && <UsageRow {...usage} />}
+      {usage && <UsageFigures {...usage} />}
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.lg, borderRadius: radii.xl },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1, gap: spacing.xxs },
+  header: { columnGap: spacing.lg, rowGap: spacing.sm },
+  headerRow: { flexDirection: 'row', alignItems: 'center' },
+  text: { gap: spacing.xxs },
+  textInRow: { flex: 1 },
   progress: { gap: spacing.sm },
   usage: {
-    flexDirection: 'row',
+    rowGap: spacing.md,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  figure: { flex: 1, gap: spacing.xs },
-  secondFigure: { paddingLeft: spacing.lg, borderLeftWidth: 1, borderColor: colors.border },
+  usageRow: { flexDirection: 'row' },
+  figure: { gap: spacing.xs },
+  firstColumn: { flex: 1 },
+  secondColumn: {
+    flex: 1,
+    paddingLeft: spacing.lg,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
 }));

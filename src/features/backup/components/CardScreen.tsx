@@ -1,10 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../../components/common/Screen';
 import { TopBar } from '../../../components/common/TopBar';
 import { Banner } from '../../../components/ui/Banner';
+import { createStyles } from '../../../theme/createStyles';
 import { spacing } from '../../../theme/tokens';
 
 interface CardScreenProps extends ComponentProps<typeof TopBar> {
@@ -17,6 +18,7 @@ interface CardScreenProps extends ComponentProps<typeof TopBar> {
 
 /** The frame that the backup screens share. */
 export function CardScreen({ failure, footer, children, ...topBar }: CardScreenProps): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
 
@@ -43,7 +45,13 @@ export function CardScreen({ failure, footer, children, ...topBar }: CardScreenP
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

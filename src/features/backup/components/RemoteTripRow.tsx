@@ -6,6 +6,7 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useToday } from '../../../hooks/useClock';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles } from '../../../theme/createStyles';
 import { radii, spacing } from '../../../theme/tokens';
 import { TripCover } from '../../trips/components/TripCover';
@@ -25,6 +26,7 @@ interface RemoteTripRowProps {
 
 export function RemoteTripRow({ trip, isDisabled, onSelect }: RemoteTripRowProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const today = useToday();
   const { formatCount, formatDateRange } = useFormatters();
   const { formatSize, formatTimestamp } = useBackupFormatters();
@@ -42,17 +44,17 @@ export function RemoteTripRow({ trip, isDisabled, onSelect }: RemoteTripRowProps
       onPress={() => onSelect(trip.id, !trip.isSelected)}
       style={[styles.row, trip.isSelected && styles.selectedRow]}
     >
-      <TripCover trip={{ coverName: trip.coverName, coverPath: null }} style={styles.cover} />
+      {!hasLargeText && (
+        <TripCover trip={{ coverName: trip.coverName, coverPath: null }} style={styles.cover} />
+      )}
       <View style={styles.text}>
         {trip.isOnPhone && <Badge label="On this phone" tone="success" />}
-        <Text variant="subheading" numberOfLines={2}>
-          {trip.name}
-        </Text>
+        <Text variant="subheading">{trip.name}</Text>
         <Text variant="caption" color="label">
           {formatDateRange(trip, today)}
         </Text>
         <Text variant="caption" color="label">
-          {contents.join(' · ')}
+          {contents.join(hasLargeText ? '\n' : ' · ')}
         </Text>
         <Text variant="caption" color="muted">
           Backed up: {formatTimestamp(trip.backedUpAt)}

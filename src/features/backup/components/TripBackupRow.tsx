@@ -7,6 +7,7 @@ import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles } from '../../../theme/createStyles';
 import { radii, sizes, spacing, type ColorName } from '../../../theme/tokens';
 import type { Formatters } from '../../../utils/formatters';
@@ -57,33 +58,39 @@ interface TripBackupRowProps {
 export function TripBackupRow({ trip, onReview }: TripBackupRowProps): ReactNode {
   const styles = useStyles();
   const formatters = useFormatters();
+  const hasLargeText = useHasLargeText();
+  const statusIcon = ICONS[trip.status];
+  const reviewButton = !statusIcon && (
+    <Button
+      size="small"
+      variant="secondary"
+      label="Review"
+      accessibilityLabel={`Review ${trip.name}`}
+      onPress={() => onReview(trip)}
+    />
+  );
 
   return (
-    <View style={styles.row}>
-      <TripCover trip={trip} style={styles.cover} />
-      <View accessible style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {trip.name}
-        </Text>
-        <Text variant="caption" color={TEXT_COLORS[trip.status]}>
-          {describeStatus(trip, formatters)}
-        </Text>
+    <View style={styles.frame}>
+      <View style={styles.row}>
+        <TripCover trip={trip} style={styles.cover} />
+        <View accessible style={styles.text}>
+          <Text variant="bodyStrong">{trip.name}</Text>
+          <Text variant="caption" color={TEXT_COLORS[trip.status]}>
+            {describeStatus(trip, formatters)}
+          </Text>
+        </View>
+        {statusIcon}
+        {!hasLargeText && reviewButton}
       </View>
-      {ICONS[trip.status] ?? (
-        <Button
-          size="small"
-          variant="secondary"
-          label="Review"
-          accessibilityLabel={`Review ${trip.name}`}
-          onPress={() => onReview(trip)}
-        />
-      )}
+      {hasLargeText && reviewButton}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  frame: { gap: spacing.md, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   cover: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -14,8 +14,9 @@ import type { RecordCounts } from '../../../database/repositories/tripRecords';
 import type { TripWithCover } from '../../../database/repositories/trips';
 import { useToday } from '../../../hooks/useClock';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles } from '../../../theme/createStyles';
-import { radii, spacing, type AccentName } from '../../../theme/tokens';
+import { photoColors, radii, spacing, type AccentName } from '../../../theme/tokens';
 import { TripCover } from '../../trips/components/TripCover';
 
 const ROWS: { name: keyof RecordCounts; label: string; icon: LucideIcon; accent: AccentName }[] = [
@@ -33,6 +34,7 @@ export interface TripContents {
 
 export function TripContentsCard({ trip, counts }: TripContents): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const today = useToday();
   const { formatDateRange, formatNumber } = useFormatters();
 
@@ -41,12 +43,14 @@ export function TripContentsCard({ trip, counts }: TripContents): ReactNode {
       <View style={styles.photo}>
         <TripCover trip={trip} style={StyleSheet.absoluteFill} />
         <PhotoScrim />
-        <Text variant="title" color="onPrimary" numberOfLines={2}>
-          {trip.name}
-        </Text>
-        <Text variant="detail" color="onPrimary">
-          {formatDateRange(trip, today)}
-        </Text>
+        <View style={[styles.heading, hasLargeText && styles.tallHeading]}>
+          <Text variant="title" color="onPrimary" numberOfLines={hasLargeText ? undefined : 2}>
+            {trip.name}
+          </Text>
+          <Text variant="detail" color="onPrimary">
+            {formatDateRange(trip, today)}
+          </Text>
+        </View>
       </View>
       <Card style={styles.rows}>
         {ROWS.map(({ name, label, icon, accent }) => (
@@ -70,9 +74,11 @@ const useStyles = createStyles(({ colors }) => ({
   photo: {
     minHeight: 172,
     justifyContent: 'flex-end',
-    padding: spacing.lg,
     backgroundColor: colors.controlOutline,
   },
+  heading: { padding: spacing.lg },
+  // Large text reaches above the dark part of the gradient.
+  tallHeading: { marginTop: 3 * spacing.xxl, backgroundColor: photoColors.scrim },
   rows: {
     gap: spacing.md,
     borderTopWidth: 0,

@@ -38,7 +38,7 @@ export function useAttachTripsPrompt(): PromptAttachTrips {
   });
 
   return async trips => {
-    const names = trips.map(trip => trip.name).join(', ');
+    const names = trips.map(trip => `“${trip.name}”`).join(', ');
     const choice = await showDialog({
       type: 'info',
       title: `Back up ${formatCount(trips.length, 'trip')} to this account?`,

@@ -21,7 +21,7 @@ export function useConflictPrompt(): (trip: Pick<Trip, 'id' | 'name'>) => Promis
     const choice = await showDialog({
       type: 'warning',
       title: 'Which copy do you want?',
-      message: `Another phone backed up ${trip.name}. Restoring that backup lets you keep both copies. Overwriting it loses the other phone’s changes.`,
+      message: `Another phone backed up “${trip.name}”. Restoring that backup lets you keep both copies. Overwriting it loses the other phone’s changes.`,
       buttons: [
         { value: 'restore', label: 'Restore the backup', variant: 'primary' },
         { value: 'overwrite', label: 'Overwrite the backup', variant: 'danger' },

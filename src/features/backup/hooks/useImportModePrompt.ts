@@ -16,7 +16,7 @@ export function useImportModePrompt(): ChooseImportMode {
     const choice = await showDialog({
       type: 'warning',
       title: 'You already have this trip',
-      message: `Replacing ${trip.name} deletes anything that the other copy doesn’t have. This can’t be undone.`,
+      message: `Replacing “${trip.name}” deletes anything that the other copy doesn’t have. This can’t be undone.`,
       buttons: [
         { value: 'keepBoth', label: 'Keep both', variant: 'primary' },
         { value: 'replace', label: 'Replace', variant: 'danger' },

@@ -96,6 +96,10 @@ export const FailedPhotos: Story = {
   args: { status: 'failed', trips: buildTrips({ status: 'failed', failedMediaCount: 2 }) },
 };
 
+export const FailedChanges: Story = {
+  args: { status: 'failed', trips: buildTrips({ status: 'failed', documentState: 'failed' }) },
+};
+
 export const QuotaExceeded: Story = {
   args: {
     ...pendingArgs,

@@ -14,6 +14,7 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTheme } from '../../../theme/ThemeContext';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/tokens';
 import { sumSizes } from '../archive/archiveLimits';
 import { CardScreen } from '../components/CardScreen';
 import { RemoteTripRow, type SelectableTrip } from '../components/RemoteTripRow';
@@ -75,11 +76,15 @@ function RestoreFooter(props: RestoreScreenViewProps): ReactNode {
     return (
       <>
         <Card style={styles.progress}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
           <ProgressBar label={title} fraction={progress.fraction} />
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             Keep this screen open.
           </Text>
         </Card>
@@ -92,7 +97,12 @@ function RestoreFooter(props: RestoreScreenViewProps): ReactNode {
   }
   return (
     <>
-      <Text variant="caption" color={isOnCellular ? 'warning' : 'muted'} align="center">
+      <Text
+        variant="caption"
+        color={isOnCellular ? 'warning' : 'muted'}
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         Downloads {formatSize(sumSizes(selectedTrips))} over{' '}
         {isOnCellular ? 'mobile data' : 'Wi-Fi'}
       </Text>
@@ -114,7 +124,9 @@ export function RestoreScreenView(props: RestoreScreenViewProps): ReactNode {
       <CardScreen title={TITLE} onBack={onBack}>
         <View style={styles.loading}>
           <ActivityIndicator color={colors.primary} aria-hidden />
-          <Text color="muted">Looking for your trips</Text>
+          <Text color="muted" align="center">
+            Looking for your trips
+          </Text>
         </View>
       </CardScreen>
     );

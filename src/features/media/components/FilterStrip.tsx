@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles } from '../../../theme/createStyles';
-import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../../theme/tokens';
 import { findPreviewUri, type FilterPreview } from '../utils/filterPreviews';
 import { PHOTO_FILTERS, type PhotoFilter } from '../utils/photoFilters';
 
@@ -22,9 +23,18 @@ export const FilterStrip = memo(function FilterStrip({
   onSelect,
 }: FilterStripProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
 
   return (
-    <View role="radiogroup" aria-label="Filter" style={styles.strip}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Filter"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.frame}
+      contentContainerStyle={styles.strip}
+    >
       {PHOTO_FILTERS.map(filter => {
         const isSelected = filter === selectedFilter;
         return (
@@ -35,7 +45,7 @@ export const FilterStrip = memo(function FilterStrip({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onSelect(filter)}
-            style={styles.option}
+            style={[styles.option, hasLargeText && styles.wideOption]}
           >
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
               <Image
@@ -58,19 +68,22 @@ export const FilterStrip = memo(function FilterStrip({
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 });
 
 const useStyles = createStyles(({ colors }) => ({
+  frame: { flexGrow: 0 },
   strip: {
-    flexDirection: 'row',
+    flexGrow: 1,
     justifyContent: 'center',
     paddingTop: spacing.lg,
     paddingBottom: spacing.xl,
     paddingHorizontal: spacing.xs,
   },
-  option: { flex: 1, maxWidth: 46, gap: spacing.xs },
+  // All eight options fit a 360-point screen; the wide ones scroll.
+  option: { width: sizes.touchTarget, gap: spacing.xs },
+  wideOption: { width: 64 },
   ring: {
     padding: spacing.xxs,
     borderRadius: radii.md,

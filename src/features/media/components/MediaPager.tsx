@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import type { MediaAsset } from '../../../database/schema/mediaAssets';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/tokens';
 import { ZoomableImage } from './ZoomableImage';
 
 interface MediaPagerProps {
@@ -55,7 +56,12 @@ export function MediaPager({ assets, index, onIndexChange }: MediaPagerProps): R
           isDisabled={index === 0}
           onPress={() => showImage(index - 1)}
         />
-        <Text variant="caption" color="label" aria-live="polite">
+        <Text
+          variant="caption"
+          color="label"
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {formatNumber(index + 1)} of {formatNumber(assets.length)}
         </Text>
         <IconButton

@@ -2,14 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
 import { FloatingAddButton } from '../../../components/ui/FloatingAddButton';
 import { IconTile } from '../../../components/ui/IconTile';
 import type { MediaAsset } from '../../../database/schema/mediaAssets';
 import { sizes, spacing } from '../../../theme/tokens';
 import { getUploadStatus } from '../utils/uploadStatus';
+import { CenteredEmptyState } from './CenteredEmptyState';
 import { MEDIA_COLUMN_COUNT, MEDIA_TILE_PADDING, MediaTile } from './MediaTile';
 
 // In rows. One batch fills any screen; the default of 2 takes several layout passes.
@@ -33,15 +33,13 @@ export function PhotoGrid({
 
   if (assets.length === 0) {
     return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
-        <EmptyState
-          illustration={<IconTile icon={Images} size={64} />}
-          title="No photos yet"
-          message="Photos and map snapshots from this trip collect here, ready for your journal pages."
-        >
-          <Button {...cameraAction} />
-        </EmptyState>
-      </ScrollView>
+      <CenteredEmptyState
+        illustration={<IconTile icon={Images} size={64} />}
+        title="No photos yet"
+        message="Photos and map snapshots from this trip collect here, ready for your journal pages."
+      >
+        <Button {...cameraAction} />
+      </CenteredEmptyState>
     );
   }
 
@@ -69,5 +67,4 @@ export function PhotoGrid({
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg - MEDIA_TILE_PADDING, paddingBottom: sizes.listEndPadding },
-  emptyContent: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
 });

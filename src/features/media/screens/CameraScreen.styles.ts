@@ -46,10 +46,4 @@ export const styles = StyleSheet.create({
     backgroundColor: photoColors.foreground,
   },
   disabled: { opacity: opacities.disabled },
-  unavailable: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    padding: spacing.lg,
-    paddingBottom: sizes.topBar,
-  },
 });

@@ -4,17 +4,17 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { TopBar } from '../../../components/common/TopBar';
 import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
 import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import type { FlashMode } from '../../../services/camera';
-import { photoColors } from '../../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, photoColors } from '../../../theme/tokens';
+import { CenteredEmptyState } from '../components/CenteredEmptyState';
 import { DarkScreen } from '../components/DarkScreen';
 import type { CameraStatus } from '../hooks/useCamera';
 import { styles } from './CameraScreen.styles';
@@ -58,7 +58,7 @@ function FlashButton({ mode, onPress }: { mode: FlashMode; onPress(): void }): R
   return (
     <Touchable aria-label={`Flash, ${FLASH_LABELS[mode]}`} onPress={onPress} style={styles.flash}>
       <Icon icon={mode === 'off' ? ZapOff : Zap} color={color} size={18} />
-      <Text variant="detailStrong" color={color}>
+      <Text variant="detailStrong" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {FLASH_LABELS[mode]}
       </Text>
     </Touchable>
@@ -119,20 +119,18 @@ export function CameraScreenView(props: CameraScreenViewProps): ReactNode {
       {status === 'starting' || status === 'ready' ? (
         <LiveCamera {...props} />
       ) : (
-        <ScrollView contentContainerStyle={styles.unavailable}>
-          <EmptyState
-            illustration={<IconTile icon={CameraOff} size={64} />}
-            {...UNAVAILABLE_TEXTS[status]}
-          >
-            <Button icon={Images} label="Choose from library" onPress={onOpenLibrary} />
-            {status === 'denied' && (
-              <Button variant="secondary" label="Open Settings" onPress={onOpenSettings} />
-            )}
-            {status === 'failed' && (
-              <Button variant="secondary" label="Try again" onPress={onRetry} />
-            )}
-          </EmptyState>
-        </ScrollView>
+        <CenteredEmptyState
+          illustration={<IconTile icon={CameraOff} size={64} />}
+          {...UNAVAILABLE_TEXTS[status]}
+        >
+          <Button icon={Images} label="Choose from library" onPress={onOpenLibrary} />
+          {status === 'denied' && (
+            <Button variant="secondary" label="Open Settings" onPress={onOpenSettings} />
+          )}
+          {status === 'failed' && (
+            <Button variant="secondary" label="Try again" onPress={onRetry} />
+          )}
+        </CenteredEmptyState>
       )}
     </DarkScreen>
   );

@@ -44,6 +44,8 @@ type Story = StoryObj<typeof meta>;
 
 export const Photo: Story = {};
 
+export const WaitingForBackup: Story = { args: { uploadStatus: 'local' } };
+
 export const BackedUp: Story = { args: { uploadStatus: 'uploaded' } };
 
 export const MissingFile: Story = { args: { asset: photoWithoutFile, uploadStatus: 'failed' } };

@@ -3,6 +3,8 @@ import { opacities, sizes, spacing, themes } from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  // A long caption scrolls, so that the image keeps most of the screen.
+  description: { flexGrow: 0, maxHeight: '25%' },
   caption: { paddingHorizontal: spacing.lg },
   details: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import ImageUp from 'lucide-react-native/icons/image-up';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { TopBar } from '../../../components/common/TopBar';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
@@ -94,30 +94,27 @@ export function MediaViewerScreenView(props: MediaViewerScreenViewProps): ReactN
         index={Math.max(0, assets.indexOf(asset))}
         onIndexChange={props.onIndexChange}
       />
-      <Text
-        variant="input"
-        color={asset.caption ? 'text' : 'muted'}
-        numberOfLines={5}
-        style={styles.caption}
-      >
-        {asset.caption || 'No caption'}
-      </Text>
-      <View style={styles.details}>
-        <Text variant="detail" color="muted">
-          {formatTime(time)} · {filter ? `${filter.label} filter` : MEDIA_KIND_LABELS[asset.kind]}
+      <ScrollView key={asset.id} alwaysBounceVertical={false} style={styles.description}>
+        <Text variant="input" color={asset.caption ? 'text' : 'muted'} style={styles.caption}>
+          {asset.caption || 'No caption'}
         </Text>
-        <Touchable
-          aria-label={upload.label}
-          accessibilityHint="Opens the backup settings"
-          onPress={props.onOpenBackup}
-          style={styles.upload}
-        >
-          <Icon icon={upload.icon} color={uploadColor} size={16} />
-          <Text variant="detail" color={uploadColor}>
-            {upload.label}
+        <View style={styles.details}>
+          <Text variant="detail" color="muted">
+            {formatTime(time)} · {filter ? `${filter.label} filter` : MEDIA_KIND_LABELS[asset.kind]}
           </Text>
-        </Touchable>
-      </View>
+          <Touchable
+            aria-label={upload.label}
+            accessibilityHint="Opens the backup settings"
+            onPress={props.onOpenBackup}
+            style={styles.upload}
+          >
+            <Icon icon={upload.icon} color={uploadColor} size={16} />
+            <Text variant="detail" color={uploadColor}>
+              {upload.label}
+            </Text>
+          </Touchable>
+        </View>
+      </ScrollView>
       <Toolbar {...props} />
     </DarkScreen>
   );

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { photoColors, sizes, spacing } from '../../../theme/tokens';
+import { photoColors, spacing } from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
   preview: { flex: 1, justifyContent: 'center' },
@@ -12,17 +12,12 @@ export const styles = StyleSheet.create({
     backgroundColor: photoColors.scrim,
   },
   buttons: {
-    flexDirection: 'row',
-    gap: spacing.md,
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  retakeButton: { maxWidth: '50%', paddingHorizontal: spacing.xl },
+  buttonRow: { flexDirection: 'row' },
+  retakeButton: { paddingHorizontal: spacing.xl },
   saveButton: { flex: 1 },
-  unreadable: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    padding: spacing.lg,
-    paddingBottom: sizes.topBar,
-  },
 });

@@ -2,14 +2,15 @@ import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TopBar } from '../../../components/common/TopBar';
 import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconTile } from '../../../components/ui/IconTile';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { PhotoSource } from '../../../services/camera';
 import { photoColors } from '../../../theme/tokens';
+import { CenteredEmptyState } from '../components/CenteredEmptyState';
 import { DarkScreen } from '../components/DarkScreen';
 import { FilterStrip } from '../components/FilterStrip';
 import { findPreviewUri, type FilterPreview } from '../utils/filterPreviews';
@@ -34,6 +35,7 @@ interface PhotoFilterScreenViewProps {
 
 function FilterChooser(props: PhotoFilterScreenViewProps): ReactNode {
   const { previews, selectedFilter, saveFraction } = props;
+  const hasButtonRow = !useHasLargeText();
   const isSaving = saveFraction !== null;
   const previewUri =
     findPreviewUri(previews, selectedFilter, 'screen') ??
@@ -66,7 +68,7 @@ function FilterChooser(props: PhotoFilterScreenViewProps): ReactNode {
         isDisabled={isSaving}
         onSelect={props.onSelectFilter}
       />
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, hasButtonRow && styles.buttonRow]}>
         <Button
           variant="secondary"
           icon={RotateCcw}
@@ -80,7 +82,7 @@ function FilterChooser(props: PhotoFilterScreenViewProps): ReactNode {
           isLoading={isSaving}
           isDisabled={!props.isLoaded}
           onPress={props.onSave}
-          style={styles.saveButton}
+          style={hasButtonRow && styles.saveButton}
         />
       </View>
     </>
@@ -92,15 +94,13 @@ export function PhotoFilterScreenView(props: PhotoFilterScreenViewProps): ReactN
     <DarkScreen>
       <TopBar title="Choose a filter" leading="close" onBack={props.onClose} />
       {props.isUnreadable ? (
-        <ScrollView contentContainerStyle={styles.unreadable}>
-          <EmptyState
-            illustration={<IconTile icon={ImageOff} tone="warning" size={64} />}
-            title="Couldn’t open this photo"
-            message="The file may be damaged, or in a format that this phone can’t read."
-          >
-            <Button label="Try another" onPress={props.onRetake} />
-          </EmptyState>
-        </ScrollView>
+        <CenteredEmptyState
+          illustration={<IconTile icon={ImageOff} tone="warning" size={64} />}
+          title="Couldn’t open this photo"
+          message="The file may be damaged, or in a format that this phone can’t read."
+        >
+          <Button label="Try another" onPress={props.onRetake} />
+        </CenteredEmptyState>
       ) : (
         <FilterChooser {...props} />
       )}
