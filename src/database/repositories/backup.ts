@@ -3,6 +3,7 @@ import type { Database } from '../database';
 import { accountBackups, type AccountBackup } from '../schema/accountBackups';
 import { mediaAssets } from '../schema/mediaAssets';
 import { tripBackups } from '../schema/tripBackups';
+import { resetMediaUploads } from './mediaUploads';
 
 /** The tables that a backup run and `resetBackupState` change. */
 export const BACKUP_STATE_TABLES = [accountBackups, tripBackups, mediaAssets];
@@ -11,7 +12,7 @@ export const BACKUP_STATE_TABLES = [accountBackups, tripBackups, mediaAssets];
 export function resetBackupState(database: Database): void {
   database.delete(accountBackups).run();
   database.delete(tripBackups).run();
-  database.update(mediaAssets).set({ uploadState: 'local', remoteKey: null }).run();
+  resetMediaUploads(database);
 }
 
 export function findAccountBackup(database: Database, accountId: string): AccountBackup | null {

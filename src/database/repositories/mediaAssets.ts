@@ -1,5 +1,6 @@
 import { desc, eq } from 'drizzle-orm';
 import type { Database } from '../database';
+import { countRows } from '../rows';
 import { mediaAssets, type MediaAsset } from '../schema/mediaAssets';
 
 /** Returns the trip's photos and map snapshots, newest first. */
@@ -10,6 +11,10 @@ export function listMediaAssets(database: Database, tripId: string): MediaAsset[
     .where(eq(mediaAssets.tripId, tripId))
     .orderBy(desc(mediaAssets.createdAt))
     .all();
+}
+
+export function hasMediaAsset(database: Database, mediaId: string): boolean {
+  return countRows(database, mediaAssets, eq(mediaAssets.id, mediaId)) > 0;
 }
 
 export function insertMediaAsset(database: Database, asset: MediaAsset): void {

@@ -1,10 +1,8 @@
-import { and, desc, eq, isNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, or } from 'drizzle-orm';
 import type { Database } from '../database';
-import { countRows } from '../rows';
-import { canvasBackups } from '../schema/canvasBackups';
-import { mediaAssets, type MediaAsset } from '../schema/mediaAssets';
 import { tripBackups, type TripBackup } from '../schema/tripBackups';
 import { trips } from '../schema/trips';
+import { resetMediaUploads } from './mediaUploads';
 
 export function findTripBackup(database: Database, tripId: string): TripBackup | null {
   return database.select().from(tripBackups).where(eq(tripBackups.tripId, tripId)).get() ?? null;
@@ -50,52 +48,6 @@ export function deleteTripBackup(database: Database, tripId: string): void {
 export function attachTrip(database: Database, tripId: string, accountId: string): void {
   deleteTripBackup(database, tripId);
   database.update(trips).set({ userId: accountId }).where(eq(trips.id, tripId)).run();
-  updateUploads(database, eq(mediaAssets.tripId, tripId), {
-    uploadState: 'local',
-    remoteKey: null,
-  });
+  resetMediaUploads(database, tripId);
   database.insert(tripBackups).values({ tripId, accountId }).run();
-}
-
-/** Returns the id of the remote document for the canvas's elements, or null after they changed. */
-export function findCanvasDocumentId(database: Database, canvasId: string): string | null {
-  const condition = eq(canvasBackups.canvasId, canvasId);
-  return database.select().from(canvasBackups).where(condition).get()?.documentId ?? null;
-}
-
-export function insertCanvasBackup(
-  database: Database,
-  row: typeof canvasBackups.$inferInsert,
-): void {
-  database.insert(canvasBackups).values(row).run();
-}
-
-export function hasMediaAsset(database: Database, mediaId: string): boolean {
-  return countRows(database, mediaAssets, eq(mediaAssets.id, mediaId)) > 0;
-}
-
-type UploadChanges = Pick<MediaAsset, 'uploadState'> & Partial<Pick<MediaAsset, 'remoteKey'>>;
-
-function updateUploads(
-  database: Database,
-  condition: SQL | undefined,
-  changes: UploadChanges,
-): void {
-  database.update(mediaAssets).set(changes).where(condition).run();
-}
-
-export function updateMediaUpload(
-  database: Database,
-  mediaId: string,
-  changes: UploadChanges,
-): void {
-  updateUploads(database, eq(mediaAssets.id, mediaId), changes);
-}
-
-/** Moves every `uploading` row to `uploadState`. A run uploads one file at a time. */
-export function finishMediaUpload(
-  database: Database,
-  uploadState: MediaAsset['uploadState'],
-): void {
-  updateUploads(database, eq(mediaAssets.uploadState, 'uploading'), { uploadState });
 }

@@ -1,11 +1,11 @@
 import type { MediaApi, RemoteListing } from '../../../api/media';
 import type { Database } from '../../../database/database';
+import { insertCanvasBackup } from '../../../database/repositories/canvasBackups';
+import { updateMediaUpload } from '../../../database/repositories/mediaUploads';
 import {
   attachTrip,
   deleteTripBackup,
   findTripBackup,
-  insertCanvasBackup,
-  updateMediaUpload,
   updateTripBackup,
 } from '../../../database/repositories/tripBackups';
 import { findTrip } from '../../../database/repositories/trips';

@@ -2,9 +2,9 @@ import { isAxiosError } from 'axios';
 import { getErrorCode, getErrorStatus } from '../../../api/httpClient';
 import type { MediaApi } from '../../../api/media';
 import { updateAccountBackup } from '../../../database/repositories/backup';
+import { finishMediaUpload } from '../../../database/repositories/mediaUploads';
 import {
   attachTrip,
-  finishMediaUpload,
   listTripBackups,
   listUnattachedTripIds,
 } from '../../../database/repositories/tripBackups';

@@ -3,10 +3,9 @@ import type { Database } from '../../../database/database';
 import { enqueueDeletions } from '../../../database/repositories/remoteDeletions';
 import {
   findCanvasDocumentId,
-  findTripBackup,
   insertCanvasBackup,
-  updateTripBackup,
-} from '../../../database/repositories/tripBackups';
+} from '../../../database/repositories/canvasBackups';
+import { findTripBackup, updateTripBackup } from '../../../database/repositories/tripBackups';
 import { findTripRecords, type TripRecords } from '../../../database/repositories/tripRecords';
 import type { TripBackup } from '../../../database/schema/tripBackups';
 import {

@@ -1,11 +1,7 @@
 import { isCancel } from 'axios';
-import { listMediaAssets } from '../../../database/repositories/mediaAssets';
-import {
-  findTripBackup,
-  finishMediaUpload,
-  hasMediaAsset,
-  updateMediaUpload,
-} from '../../../database/repositories/tripBackups';
+import { hasMediaAsset, listMediaAssets } from '../../../database/repositories/mediaAssets';
+import { finishMediaUpload, updateMediaUpload } from '../../../database/repositories/mediaUploads';
+import { findTripBackup } from '../../../database/repositories/tripBackups';
 import type { MediaAsset } from '../../../database/schema/mediaAssets';
 import { getMediaKey } from '../archive/archiveEntries';
 import { handleUploadError, uploadFile, type BackupRun } from './backupRun';

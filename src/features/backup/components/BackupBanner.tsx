@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
 import { useUser } from '../../../hooks/useUser';
 import { spacing } from '../../../theme/tokens';
+import { useHasCloudBackup } from '../../media/hooks/useHasCloudBackup';
 import { useUpgradePrompt } from '../../subscription/hooks/useUpgradePrompt';
 import { useAttachTripsPrompt } from '../hooks/useAttachTripsPrompt';
-import { useAccountBackup, useHasPlus, useTripBackups } from '../hooks/useBackupQueries';
+import { useAccountBackup, useTripBackups } from '../hooks/useBackupQueries';
 import { restartBackup } from '../hooks/useBackupStore';
 import { BACKUP_NOTICES } from '../utils/backupNotices';
 import type { BackupStatus } from '../utils/backupStatus';
@@ -49,7 +50,7 @@ function AccountBackupBanner({ accountId }: { accountId: string }): ReactNode {
 /** Shows a Plus subscriber why the backup has stopped, when only they can resume it. */
 export function BackupBanner(): ReactNode {
   const { accountId } = useUser();
-  const hasPlus = useHasPlus();
+  const hasPlus = useHasCloudBackup();
   return hasPlus && accountId !== null ? <AccountBackupBanner accountId={accountId} /> : null;
 }
 

@@ -12,11 +12,12 @@ import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useReconciler } from '../../../hooks/useReconciler';
 import { useUser } from '../../../hooks/useUser';
 import { useServices } from '../../../services/ServicesContext';
+import { useHasCloudBackup } from '../../media/hooks/useHasCloudBackup';
 import { startBackupScheduler, type BackupScheduler } from '../cloud/backupScheduler';
 import { getPendingWork } from '../cloud/pendingWork';
 import { runBackup, type BackupAccount } from '../cloud/runBackup';
 import { useBackupContext } from '../hooks/useBackupContext';
-import { useConnectionBlocker, useHasPlus } from '../hooks/useBackupQueries';
+import { useConnectionBlocker } from '../hooks/useBackupQueries';
 import { useBackupStore } from '../hooks/useBackupStore';
 
 /** Mounting starts a run at once; unmounting aborts it. */
@@ -78,7 +79,7 @@ function DeletionRunner({ accountId }: Pick<BackupAccount, 'accountId'>): ReactN
 /** Keeps the cloud backup current while the session and the connection allow it. */
 export function BackupTask(): ReactNode {
   const { accountId, isSessionExpired } = useUser();
-  const hasPlus = useHasPlus();
+  const hasPlus = useHasCloudBackup();
   const connectionBlocker = useConnectionBlocker();
   const restartCount = useBackupStore(state => state.restartCount);
 

@@ -6,14 +6,8 @@ import { TRIP_TABLES } from '../../../database/tripTables';
 import { useConnectionType } from '../../../hooks/useConnectionType';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { usePreferences } from '../../../hooks/usePreferences';
-import { useEntitlement } from '../../subscription/hooks/useEntitlement';
-import { isLimitLifted } from '../../subscription/utils/limits';
 import { getConnectionBlocker, type ConnectionBlocker } from '../utils/backupStatus';
 import { getTripBackupStatus, type TripWithBackupStatus } from '../utils/tripBackupStatus';
-
-export function useHasPlus(): boolean {
-  return isLimitLifted(useEntitlement(), 'cloudBackup');
-}
 
 export function useConnectionBlocker(): ConnectionBlocker | null {
   return getConnectionBlocker(useConnectionType(), usePreferences().isBackupWifiOnly);

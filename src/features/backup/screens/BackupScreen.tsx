@@ -2,14 +2,10 @@ import type { ReactNode } from 'react';
 import { usePreferences, useUpdatePreferences } from '../../../hooks/usePreferences';
 import { useUser } from '../../../hooks/useUser';
 import type { RootScreenProps } from '../../../navigation/types';
+import { useHasCloudBackup } from '../../media/hooks/useHasCloudBackup';
 import { useUpgradePrompt } from '../../subscription/hooks/useUpgradePrompt';
 import { useAttachTripsPrompt } from '../hooks/useAttachTripsPrompt';
-import {
-  useAccountBackup,
-  useConnectionBlocker,
-  useHasPlus,
-  useTripBackups,
-} from '../hooks/useBackupQueries';
+import { useAccountBackup, useConnectionBlocker, useTripBackups } from '../hooks/useBackupQueries';
 import { restartBackup, useBackupStore } from '../hooks/useBackupStore';
 import { useConflictPrompt } from '../hooks/useConflictPrompt';
 import { getBackupStatus } from '../utils/backupStatus';
@@ -17,7 +13,7 @@ import { BackupScreenView } from './BackupScreen.view';
 
 export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNode {
   const { accountId, isSessionExpired } = useUser();
-  const hasPlus = useHasPlus();
+  const hasPlus = useHasCloudBackup();
   const isRunning = useBackupStore(state => state.isRunning);
   const connectionBlocker = useConnectionBlocker();
   const accountBackup = useAccountBackup(accountId);

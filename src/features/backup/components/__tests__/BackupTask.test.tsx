@@ -17,7 +17,7 @@ import {
   restartApp,
   runAndFlush,
 } from '../../../../../dev/testing/renderApp';
-import { updateMediaUpload } from '../../../../database/repositories/tripBackups';
+import { updateMediaUpload } from '../../../../database/repositories/mediaUploads';
 import { tripBackups } from '../../../../database/schema/tripBackups';
 
 let server: MediaServer;
