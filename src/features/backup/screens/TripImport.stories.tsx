@@ -2,7 +2,8 @@ import type { Meta, StoryObj } from '@storybook/react';
 import { buildTrip } from '../../../../dev/fixtures/records';
 import { createCallbacks } from '../../../../dev/fixtures/storyHelpers';
 import { ArchiveError } from '../archive/ArchiveError';
-import { ImportedTripView, TripImportScreenView } from './TripImportScreen.view';
+import { ImportedTripView } from './ImportedTrip.view';
+import { TripImportScreenView } from './TripImportScreen.view';
 
 const importedProps = {
   trip: { ...buildTrip(), coverPath: null },

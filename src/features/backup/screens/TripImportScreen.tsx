@@ -7,47 +7,13 @@ import { refreshQueries } from '../../../hooks/queryClient';
 import type { FileImportState } from '../../../hooks/useFileImport';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
-import { useEntitlement, useIsTripReadOnly } from '../../subscription/hooks/useEntitlement';
-import { useUpgradePrompt } from '../../subscription/hooks/useUpgradePrompt';
-import { getAllowedCount } from '../../subscription/utils/limits';
-import { useTrip } from '../../trips/hooks/useTripQueries';
 import { IMPORT_SCOPE } from '../archive/importArchive';
 import { importTripFile } from '../archive/importTripFile';
 import { useBackupContext } from '../hooks/useBackupContext';
 import { useFailureMessage } from '../hooks/useFailureMessage';
 import { useImportModePrompt } from '../hooks/useImportModePrompt';
-import { useRecordCounts } from '../hooks/useRecordCounts';
-import { ImportedTripView, TripImportScreenView } from './TripImportScreen.view';
-
-const PER_TRIP_LIMITS = ['canvases', 'waypoints'] as const;
-
-interface ImportedTripProps extends Pick<RootScreenProps<'TripImport'>, 'navigation'> {
-  tripId: string;
-}
-
-function ImportedTrip({ navigation, tripId }: ImportedTripProps): ReactNode {
-  const trip = useTrip(tripId);
-  const counts = useRecordCounts(tripId);
-  const entitlement = useEntitlement();
-  const isReadOnly = useIsTripReadOnly(tripId);
-  const promptUpgrade = useUpgradePrompt();
-  const perTripLimit = PER_TRIP_LIMITS.find(
-    limit => counts[limit] > getAllowedCount(entitlement, limit),
-  );
-
-  return (
-    <ImportedTripView
-      trip={trip}
-      counts={counts}
-      exceededLimit={isReadOnly ? 'activeTrips' : (perTripLimit ?? null)}
-      onClose={() => navigation.goBack()}
-      onOpenTrip={() =>
-        navigation.reset({ routes: [{ name: 'Trips' }, { name: 'Trip', params: { tripId } }] })
-      }
-      onUpgrade={limit => promptUpgrade({ limit, tripId })}
-    />
-  );
-}
+import { ImportedTrip } from './ImportedTrip';
+import { TripImportScreenView } from './TripImportScreen.view';
 
 function getImportState(
   progress: number | null,

@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -7,16 +6,7 @@ import {
   FileImportLayout,
   type FilePromptContent,
 } from '../../../components/common/FileImportLayout';
-import { Button } from '../../../components/ui/Button';
-import { RowGroup } from '../../../components/ui/RowGroup';
 import type { FileImportState } from '../../../hooks/useFileImport';
-import { ReadOnlyBanner } from '../../subscription/components/ReadOnlyBanner';
-import type { CountedLimit } from '../../subscription/utils/limits';
-import { CardScreen } from '../components/CardScreen';
-import { FactRow } from '../components/FactRow';
-import { TripContentsCard, type TripContents } from '../components/TripContentsCard';
-
-const TITLE = 'Import trip';
 
 const PROMPT: FilePromptContent = {
   icon: FolderArchive,
@@ -45,42 +35,7 @@ interface TripImportScreenViewProps {
 
 /** A trip file has no preview: `ImportedTripView` follows it. */
 export function TripImportScreenView(props: TripImportScreenViewProps): ReactNode {
-  return <FileImportLayout {...props} title={TITLE} prompt={PROMPT} renderPreview={() => null} />;
-}
-
-interface ImportedTripViewProps extends TripContents {
-  /** The free limit that makes the trip, or part of it, read-only. */
-  exceededLimit: CountedLimit | null;
-  onClose(): void;
-  onOpenTrip(): void;
-  onUpgrade(limit: CountedLimit): void;
-}
-
-export function ImportedTripView(props: ImportedTripViewProps): ReactNode {
-  const { trip, counts, exceededLimit, onClose, onOpenTrip, onUpgrade } = props;
   return (
-    <CardScreen
-      title={TITLE}
-      leading="close"
-      onBack={onClose}
-      footer={
-        <>
-          {exceededLimit && (
-            <ReadOnlyBanner limit={exceededLimit} onUpgrade={() => onUpgrade(exceededLimit)} />
-          )}
-          <Button label="Open trip" onPress={onOpenTrip} />
-        </>
-      }
-    >
-      <RowGroup>
-        <FactRow
-          icon={CircleCheck}
-          tone="success"
-          title="Trip imported"
-          message="Everything in the file is on this phone."
-        />
-      </RowGroup>
-      <TripContentsCard trip={trip} counts={counts} />
-    </CardScreen>
+    <FileImportLayout {...props} title="Import trip" prompt={PROMPT} renderPreview={() => null} />
   );
 }
