@@ -38,7 +38,16 @@ async function uploadTrips(run: BackupRun): Promise<void> {
   for (const tripId of tripIds) {
     await uploadMedia(run, tripId);
   }
-  updateAccountBackup(run.database, run.accountId, { lastSuccessAt: run.clock.getNow() });
+}
+
+/** Sets `lastSuccessAt`, unless a trip is in conflict or its documents failed to upload. */
+function recordSuccess({ accountId, clock, database }: BackupRun): void {
+  const hasSkippedTrip = listTripBackups(database, accountId).some(
+    backup => backup.conflictEtag !== null || backup.documentState === 'failed',
+  );
+  if (!hasSkippedTrip) {
+    updateAccountBackup(database, accountId, { lastSuccessAt: clock.getNow() });
+  }
 }
 
 async function reconcileObjects(
@@ -65,6 +74,7 @@ async function reconcileObjects(
     await deleteQueuedObjects(run);
     if (hasPlus) {
       await uploadTrips(run);
+      recordSuccess(run);
     }
   } finally {
     const usedBytes = sumSizes([...run.objectsByKey.values()]);

@@ -97,7 +97,11 @@ export const FailedPhotos: Story = {
 };
 
 export const FailedChanges: Story = {
-  args: { status: 'failed', trips: buildTrips({ status: 'failed', documentState: 'failed' }) },
+  args: {
+    status: 'failed',
+    usage: earlierUsage,
+    trips: buildTrips({ status: 'failed', documentState: 'failed' }),
+  },
 };
 
 export const QuotaExceeded: Story = {
@@ -109,7 +113,7 @@ export const QuotaExceeded: Story = {
 };
 
 export const Conflict: Story = {
-  args: { status: 'conflict', trips: buildTrips({ status: 'conflict' }) },
+  args: { status: 'conflict', usage: earlierUsage, trips: buildTrips({ status: 'conflict' }) },
 };
 
 export const OtherAccountWithLongText: Story = {

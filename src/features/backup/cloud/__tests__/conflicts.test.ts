@@ -1,5 +1,9 @@
-import { TRIP_ID } from '../../../../../dev/fixtures/records';
-import { createMediaServer, type MediaServer } from '../../../../../dev/testing/backup/mediaServer';
+import { NOW, TRIP_ID } from '../../../../../dev/fixtures/records';
+import {
+  ACCOUNT_ID,
+  createMediaServer,
+  type MediaServer,
+} from '../../../../../dev/testing/backup/mediaServer';
 import {
   backUpPhone,
   createBackedUpPhone,
@@ -12,6 +16,7 @@ import {
   restorePhone,
 } from '../../../../../dev/testing/backup/phones';
 import type { TestServices } from '../../../../../dev/testing/createTestServices';
+import { findAccountBackup } from '../../../../database/repositories/backup';
 import { findTripBackup } from '../../../../database/repositories/tripBackups';
 import { deleteTrip } from '../../../../database/repositories/trips';
 import { keepLocalCopy } from '../conflicts';
@@ -88,6 +93,14 @@ describe('in conflict', () => {
   beforeEach(async () => {
     await uploadEdit(newPhone);
     await uploadEdit(oldPhone);
+  });
+
+  test('a run does not advance the time of the last backup', async () => {
+    oldPhone.clock.setNow(NOW + 1);
+
+    await backUpPhone(oldPhone);
+
+    expect(findAccountBackup(oldPhone.database, ACCOUNT_ID).lastSuccessAt).toBe(NOW);
   });
 
   test('keeping the local copy overwrites the backup', async () => {
