@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { getTableName } from 'drizzle-orm';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import type { TestBackend } from '../dev/backend/testBackend';
 import type { PreviewDriver } from '../dev/tooling/previewDriver';
 import { groupMembers } from '../src/database/schema/groupMembers';
@@ -33,11 +33,6 @@ function readContent(page: Page) {
     }
     return { ...rows, imageHashes };
   }, ARCHIVED_TABLE_NAMES);
-}
-
-function countStoredFiles({ mediaDirectory }: TestBackend) {
-  const entries = readdirSync(mediaDirectory, { recursive: true, withFileTypes: true });
-  return entries.filter(entry => entry.isFile()).length;
 }
 
 function loadSampleTripWithTrack(page: Page) {
@@ -91,7 +86,7 @@ test('a cloud backup restores equal records and image bytes on a new phone', asy
   await signIn(app, page, backend, EMAIL);
   await app.tapButton('Restore');
   await app.tapButton('Restore 1 trip');
-  await page.getByText('Restored from your backup.').waitFor();
+  await page.getByRole('button', { name: /^Wonderland Trail,/ }).waitFor();
   await app.reloadApp();
 
   await expect(page.getByText('Day 3 of 9')).toBeVisible();
@@ -132,7 +127,7 @@ test('deleting a trip removes its files from the server', async ({ app, page, ba
   await app.tapButton('Delete trip');
   await app.tapButton('Delete');
 
-  await expect.poll(() => countStoredFiles(backend)).toBe(0);
+  await expect.poll(() => backend.countMediaFiles()).toBe(0);
 });
 
 test('deleting the account leaves no file on the server and every photo on the phone', async ({
@@ -146,8 +141,8 @@ test('deleting the account leaves no file on the server and every photo on the p
 
   await app.tapButton('Delete account');
   await app.tapButton('Delete');
-  await page.getByText('Account deleted').waitFor();
+  await page.getByRole('button', { name: 'Sign in', exact: true }).waitFor();
 
-  expect(countStoredFiles(backend)).toBe(0);
+  expect(backend.countMediaFiles()).toBe(0);
   expect(await readContent(page)).toMatchObject({ imageHashes });
 });

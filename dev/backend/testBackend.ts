@@ -15,7 +15,7 @@ const ENTITLEMENT_DURATION_MS = 30 * DAY_MS;
 
 export interface TestBackend {
   url: string;
-  mediaDirectory: string;
+  countMediaFiles(): number;
   /** Waits for a code that was mailed to `email` after the previous call. */
   readSignInCode(email: string): Promise<string>;
   /** Grants `level` for 30 days, creating the account when `email` has none. */
@@ -38,7 +38,7 @@ export async function startTestBackend(tilesDirectory?: string): Promise<TestBac
 
   return {
     url: await app.listen({ host: '127.0.0.1', port: 0 }),
-    mediaDirectory: resources.mediaDirectory,
+    countMediaFiles: resources.countMediaFiles,
     readSignInCode: email =>
       waitUntil(`a sign-in code for ${email}`, () => resources.smtp.takeSignInCode(email)),
     async setEntitlement(email, level) {

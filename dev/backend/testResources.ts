@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -17,6 +18,7 @@ export interface TestResources {
   mediaDirectory: string;
   /** The production implementations, connected to these resources. */
   dependencies: Dependencies;
+  countMediaFiles(): number;
   dispose(): Promise<void>;
 }
 
@@ -36,6 +38,10 @@ export async function createTestResources(getNow = (): Date => new Date()): Prom
       mediaStore: await openDirectoryMediaStore(mediaDirectory),
       hashCode: createCodeHasher(),
       getNow,
+    },
+    countMediaFiles() {
+      const entries = readdirSync(mediaDirectory, { recursive: true, withFileTypes: true });
+      return entries.filter(entry => entry.isFile()).length;
     },
     async dispose() {
       await smtp.close();

@@ -7,6 +7,8 @@ export const ACCOUNT_ID = 'account';
 
 type Reply = [status: number, body?: unknown];
 
+type RequestInterceptor = (request: AxiosRequestConfig) => Reply | void | Promise<Reply | void>;
+
 export function buildErrorReply(status: number, code: string): Reply {
   return [status, { error: { code } }];
 }
@@ -67,7 +69,16 @@ export function createMediaServer() {
   const server = {
     getObjects,
     /** Runs before each request. A reply that it returns replaces the server's. */
-    interceptRequest: (_request: AxiosRequestConfig): Reply | void | Promise<Reply | void> => {},
+    interceptRequest: (() => {}) as RequestInterceptor,
+    /** Calls `handleUpload` during the next upload of the entry `name`. */
+    interceptUpload(name: string, handleUpload: RequestInterceptor) {
+      server.interceptRequest = request => {
+        if (request.method === 'put' && request.url.endsWith(name)) {
+          server.interceptRequest = () => {};
+          return handleUpload(request);
+        }
+      };
+    },
     connectPhone({ backend }: TestServices) {
       backend
         .onAny(/^\/media/)

@@ -83,11 +83,7 @@ class TestServer {
   }
 
   countMediaFiles() {
-    const entries = readdirSync(this.resources.mediaDirectory, {
-      recursive: true,
-      withFileTypes: true,
-    });
-    return entries.filter(entry => entry.isFile()).length;
+    return this.resources.countMediaFiles();
   }
 
   async listTableNames() {

@@ -50,12 +50,7 @@ test('an edit on an older phone does not overwrite the newer backup', async () =
 });
 
 test('a backup written during the upload of the older phone is not overwritten', async () => {
-  server.interceptRequest = async request => {
-    if (request.method === 'put' && request.url.endsWith('trip.json')) {
-      server.interceptRequest = () => {};
-      await uploadEdit(newPhone);
-    }
-  };
+  server.interceptUpload('trip.json', () => uploadEdit(newPhone));
 
   await uploadEdit(oldPhone);
 

@@ -42,13 +42,18 @@ test('a restored trip is not uploaded again', async () => {
   expect(listUploadedNames(newPhone)).toEqual([]);
 });
 
-test('restores the rest of a trip whose photo was never uploaded, and counts that photo', async () => {
+test('restores the rest of a trip whose photo was never uploaded', async () => {
   server.getObjects().delete(PHOTO_KEY);
 
-  const missingImageCount = await restorePhone(newPhone);
+  await restorePhone(newPhone);
 
-  expect(missingImageCount).toBe(1);
   expect(readContent(newPhone).rows.media_assets).toMatchObject([{ id: 'snapshot' }]);
+});
+
+test('counts the photos that were never uploaded', async () => {
+  server.getObjects().delete(PHOTO_KEY);
+
+  expect(await restorePhone(newPhone)).toBe(1);
 });
 
 test('an edit after a restore does not delete a photo that the other phone uploaded later', async () => {

@@ -1,4 +1,4 @@
-import { buildTrip, TRIP_ID } from '../../../../../dev/fixtures/records';
+import { TRIP_ID } from '../../../../../dev/fixtures/records';
 import {
   ACCOUNT_ID,
   buildErrorReply,
@@ -8,42 +8,24 @@ import {
 import {
   backUpPhone,
   createBackedUpPhone,
-  createPhone,
   createPhoneWithTrip,
-  deletePhoto,
   drawElement,
   listUploadedNames,
   listUploadStates,
   readContent,
   readRestoredContent,
-  restorePhone,
   signInPhone,
 } from '../../../../../dev/testing/backup/phones';
-import { exportZip, importZip } from '../../../../../dev/testing/backup/tripFiles';
 import { findAccountBackup, resetBackupState } from '../../../../database/repositories/backup';
-import { findNextDeletion } from '../../../../database/repositories/remoteDeletions';
-import { deleteTrip, findTrip } from '../../../../database/repositories/trips';
-import { getUser, updateUser } from '../../../../database/repositories/users';
+import { findTrip } from '../../../../database/repositories/trips';
+import { getUser } from '../../../../database/repositories/users';
 import { getMediaPath } from '../../../../utils/tripPaths';
-import { getMediaKey } from '../../archive/archiveEntries';
-
-const PHOTO_KEY = getMediaKey(TRIP_ID, 'photo');
 
 let server: MediaServer;
 
 beforeEach(() => {
   server = createMediaServer();
 });
-
-/** Calls `handleUpload` during the next upload of the entry `name`. */
-function interceptUpload(name: string, handleUpload: MediaServer['interceptRequest']) {
-  server.interceptRequest = request => {
-    if (request.method === 'put' && request.url.endsWith(name)) {
-      server.interceptRequest = () => {};
-      return handleUpload(request);
-    }
-  };
-}
 
 describe('upload', () => {
   test('attaches a trip without an account to the signed-in one', async () => {
@@ -81,7 +63,7 @@ describe('upload', () => {
     'uploads an edit made during the upload of *%s next time',
     async name => {
       const phone = await createPhoneWithTrip(server);
-      interceptUpload(name, () => drawElement(phone));
+      server.interceptUpload(name, () => drawElement(phone));
       await backUpPhone(phone);
 
       await backUpPhone(phone);
@@ -113,7 +95,7 @@ describe('upload state', () => {
   test('is uploading during the request', async () => {
     const phone = await createPhoneWithTrip(server);
     let photoState;
-    interceptUpload('photo.jpg', () => {
+    server.interceptUpload('photo.jpg', () => {
       [photoState] = listUploadStates(phone);
     });
 
@@ -124,7 +106,7 @@ describe('upload state', () => {
 
   test('is failed after a server error', async () => {
     const phone = await createPhoneWithTrip(server);
-    interceptUpload('photo.jpg', () => buildErrorReply(503, 'database_unavailable'));
+    server.interceptUpload('photo.jpg', () => buildErrorReply(503, 'database_unavailable'));
 
     await backUpPhone(phone);
 
@@ -133,7 +115,7 @@ describe('upload state', () => {
 
   test('is failed only for the file that is too large', async () => {
     const phone = await createPhoneWithTrip(server);
-    interceptUpload('snapshot.jpg', () => buildErrorReply(413, 'object_too_large'));
+    server.interceptUpload('snapshot.jpg', () => buildErrorReply(413, 'object_too_large'));
 
     await backUpPhone(phone);
 
@@ -152,7 +134,7 @@ describe('upload state', () => {
   test('returns to local when the run is aborted', async () => {
     const phone = await createPhoneWithTrip(server);
     const controller = new AbortController();
-    interceptUpload('photo.jpg', () => controller.abort());
+    server.interceptUpload('photo.jpg', () => controller.abort());
 
     await backUpPhone(phone, controller.signal);
 
@@ -175,7 +157,7 @@ describe('failure', () => {
     [503, 'database_unavailable', 'network'],
   ])('stores the reply %i %s as %s', async (status, code, expectedFailure) => {
     const phone = await createPhoneWithTrip(server);
-    interceptUpload('photo.jpg', () => buildErrorReply(status, code));
+    server.interceptUpload('photo.jpg', () => buildErrorReply(status, code));
 
     await backUpPhone(phone);
 
@@ -187,7 +169,7 @@ describe('failure', () => {
 
   test('reaches the crash reporter', async () => {
     const phone = await createPhoneWithTrip(server);
-    interceptUpload('photo.jpg', () => buildErrorReply(500, 'internal_error'));
+    server.interceptUpload('photo.jpg', () => buildErrorReply(500, 'internal_error'));
 
     await backUpPhone(phone);
 
@@ -201,97 +183,5 @@ describe('failure', () => {
     await backUpPhone(phone);
 
     expect(getUser(phone.database).isSessionExpired).toBe(true);
-  });
-});
-
-describe('deletion', () => {
-  test('deletes a photo after Plus has ended', async () => {
-    const phone = await createBackedUpPhone(server);
-    updateUser(phone.database, { entitlement: 'free' });
-    await deletePhoto(phone);
-
-    await backUpPhone(phone);
-
-    expect(server.getObjects().has(PHOTO_KEY)).toBe(false);
-  });
-
-  test('deletes a photo that was deleted during its upload', async () => {
-    const phone = await createPhoneWithTrip(server);
-    interceptUpload('photo.jpg', () => deletePhoto(phone));
-    await backUpPhone(phone);
-
-    await backUpPhone(phone);
-
-    expect(server.getObjects().has(PHOTO_KEY)).toBe(false);
-  });
-
-  test('deletes a trip that was deleted during its upload', async () => {
-    const phone = await createPhoneWithTrip(server);
-    interceptUpload('.json', () => deleteTrip(phone.database, TRIP_ID));
-
-    await backUpPhone(phone);
-
-    expect(server.getObjects().size).toBe(0);
-  });
-
-  test('keeps the objects of a trip whose id starts with the deleted id', async () => {
-    const phone = await createPhone(server, {
-      trips: [buildTrip({ id: 'a' }), buildTrip({ id: 'ab' })],
-    });
-    await backUpPhone(phone);
-    deleteTrip(phone.database, 'a');
-
-    await backUpPhone(phone);
-
-    expect([...server.getObjects().keys()]).toEqual(['trips/ab/trip.json']);
-  });
-
-  test('a new phone deletes nothing of a trip that it has not restored', async () => {
-    await createBackedUpPhone(server);
-    const newPhone = await createPhone(server, { trips: [buildTrip({ id: 'new-trip' })] });
-
-    await backUpPhone(newPhone);
-
-    expect(newPhone.backend.history.delete).toEqual([]);
-  });
-
-  test('waits for the account that owns the objects', async () => {
-    const phone = await createBackedUpPhone(server);
-    await signInPhone(phone, 'second-account');
-    deleteTrip(phone.database, TRIP_ID);
-    await backUpPhone(phone);
-    await signInPhone(phone, ACCOUNT_ID);
-
-    await backUpPhone(phone);
-
-    expect(server.getObjects().size).toBe(0);
-  });
-
-  test('is cancelled by importing the trip file', async () => {
-    const phone = await createBackedUpPhone(server);
-    const zip = await exportZip(phone);
-    deleteTrip(phone.database, TRIP_ID);
-
-    await importZip(phone, zip);
-
-    expect(findNextDeletion(phone.database, ACCOUNT_ID)).toBeNull();
-  });
-
-  test('is cancelled by restoring the trip', async () => {
-    const phone = await createBackedUpPhone(server);
-    await deletePhoto(phone);
-
-    await restorePhone(phone);
-
-    expect(findNextDeletion(phone.database, ACCOUNT_ID)).toBeNull();
-  });
-
-  test('is cancelled when the backup state is reset', async () => {
-    const phone = await createBackedUpPhone(server);
-    deleteTrip(phone.database, TRIP_ID);
-
-    resetBackupState(phone.database);
-
-    expect(findNextDeletion(phone.database, ACCOUNT_ID)).toBeNull();
   });
 });

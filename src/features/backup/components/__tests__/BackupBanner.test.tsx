@@ -64,12 +64,19 @@ describe('a trip of another account', () => {
     );
   });
 
-  test('is neither uploaded nor asked about again once the hiker declines', async () => {
+  test('is not uploaded once the hiker declines', async () => {
+    const phone = await answerPrompt('Don’t upload');
+
+    await restartApp(phone);
+
+    expect(server.getObjects('second-account').size).toBe(0);
+  });
+
+  test('is not asked about again once the hiker declines', async () => {
     const phone = await answerPrompt('Don’t upload');
 
     await restartApp(phone);
 
     expect(screen.queryByText('Trips from another account')).toBeNull();
-    expect(server.getObjects('second-account').size).toBe(0);
   });
 });

@@ -115,7 +115,7 @@ describe('a trip in conflict', () => {
     await pressButton('Restore the backup');
     await pressButton('Restore 1 trip');
     await pressButton('Replace');
-    await screen.findByText('Restored from your backup.');
+    await screen.findByRole('button', { name: /^Wonderland Trail,/ });
 
     expect(readContent(phone)).toEqual(readContent(otherPhone));
   });

@@ -82,7 +82,7 @@ test('restores only the selected trips', async () => {
 
   await pressControl('checkbox', /^Wonderland Trail/);
   await pressButton('Restore 1 trip');
-  await screen.findByText('Restored from your backup.');
+  await screen.findByRole('button', { name: /^Lost Coast,/ });
 
   expect(readContent(phone).rows.trips).toMatchObject([{ name: 'Lost Coast' }]);
 });

@@ -26,18 +26,28 @@ describe('export', () => {
     await pressButton('Share trip file');
   }
 
-  test('a trip named PCT 1/2, "south" gets a valid file name and keeps its name', async () => {
-    const name = 'PCT 1/2, "south"';
-    const { share } = await renderTripTab('Gear', { trips: [buildTrip({ name })] });
-    const newPhone = await createTestServices();
+  describe('a trip named PCT 1/2, "south"', () => {
+    const trip = buildTrip({ name: 'PCT 1/2, "south"' });
 
-    await shareTripFile();
-    await importZip(newPhone, share.sharedFiles[0].bytes);
+    test('gets a valid file name', async () => {
+      const { share } = await renderTripTab('Gear', { trips: [trip] });
 
-    expect(share.sharedFiles).toMatchObject([
-      { name: 'PCT 1 2, south.zip', mimeType: 'application/zip' },
-    ]);
-    expect(findTrip(newPhone.database, TRIP_ID).name).toBe(name);
+      await shareTripFile();
+
+      expect(share.sharedFiles).toMatchObject([
+        { name: 'PCT 1 2, south.zip', mimeType: 'application/zip' },
+      ]);
+    });
+
+    test('is imported under the same name', async () => {
+      const { share } = await renderTripTab('Gear', { trips: [trip] });
+      const newPhone = await createTestServices();
+
+      await shareTripFile();
+      await importZip(newPhone, share.sharedFiles[0].bytes);
+
+      expect(findTrip(newPhone.database, TRIP_ID).name).toBe(trip.name);
+    });
   });
 
   test('shows progress while the zip is written', async () => {
@@ -58,13 +68,21 @@ describe('export', () => {
     await runAndFlush(finishZip);
   });
 
-  test('shows and reports a failure of the disk', async () => {
-    const { crashReporter, files } = await renderTripTab('Gear');
+  test('shows a failure of the disk', async () => {
+    const { files } = await renderTripTab('Gear');
     files.freeBytes = 0;
 
     await shareTripFile();
 
     expect(await screen.findByText('Couldn’t export this trip')).toBeOnTheScreen();
+  });
+
+  test('reports a failure of the disk', async () => {
+    const { crashReporter, files } = await renderTripTab('Gear');
+    files.freeBytes = 0;
+
+    await shareTripFile();
+
     expect(crashReporter.reports).toMatchObject([{ operation: 'exportTripFile' }]);
   });
 });

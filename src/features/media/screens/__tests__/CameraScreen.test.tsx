@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { decodeJpeg } from '../../../../../dev/fixtures/jpegCodec';
 import { TRIP_ID } from '../../../../../dev/fixtures/records';
 import type { Seed } from '../../../../../dev/fixtures/seed';
@@ -63,15 +63,21 @@ test('previews the chosen filter', async () => {
   expect(isGrey(await files.readBytes(uri.replace('file://', '')))).toBe(true);
 });
 
-test('shows progress and ignores a second tap while saving', async () => {
-  const { imageProcessor } = await capturePhoto();
-  await pressControl('radio', 'Mono');
-  imageProcessor.createBitmap = () => new Promise(() => {});
+describe('while saving', () => {
+  beforeEach(async () => {
+    const { imageProcessor } = await capturePhoto();
+    await pressControl('radio', 'Mono');
+    imageProcessor.createBitmap = () => new Promise(() => {});
+    await pressButton('Save to trip');
+  });
 
-  await pressButton('Save to trip');
+  test('shows progress', () => {
+    expect(screen.getByRole('progressbar', { name: 'Saving the photo' })).toBeOnTheScreen();
+  });
 
-  expect(screen.getByRole('progressbar', { name: 'Saving the photo' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Saving…' })).toBeDisabled();
+  test('disables the save button', () => {
+    expect(screen.getByRole('button', { name: 'Saving…' })).toBeDisabled();
+  });
 });
 
 test('saves the photo once on Retry after the disk was full', async () => {
@@ -85,13 +91,20 @@ test('saves the photo once on Retry after the disk was full', async () => {
   expect(listMediaAssets(database, TRIP_ID)).toHaveLength(1);
 });
 
-test('Retake returns to the camera and leaves no file behind', async () => {
-  const { files } = await capturePhoto();
+test('Retake returns to the camera', async () => {
+  await capturePhoto();
 
   await pressButton('Retake');
 
   expect(screen.getByRole('button', { name: 'Shutter' })).toBeEnabled();
-  expect(files.entries.size).toBe(0);
+});
+
+test('Retake removes the capture and its previews', async () => {
+  const { files } = await capturePhoto();
+
+  await pressButton('Retake');
+
+  await waitFor(() => expect(files.entries.size).toBe(0));
 });
 
 test('asks before discarding an unsaved photo', async () => {

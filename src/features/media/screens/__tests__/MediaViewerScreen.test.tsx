@@ -153,17 +153,20 @@ test('deleting increments the revision of only the canvases that show the image'
   expect([canvas, otherCanvas].map(({ id }) => findCanvas(database, id).revision)).toEqual([1, 0]);
 });
 
-test('a read-only trip allows sharing and deleting, but no edits', async () => {
+describe('a read-only trip', () => {
   const earlierTrip = buildTrip({ id: 'earlier', name: 'Hoh River', startDate: '2027-08-01' });
 
-  await openViewer({ trips: [buildTrip(), earlierTrip] });
+  beforeEach(() => openViewer({ trips: [buildTrip(), earlierTrip] }));
 
-  expect(screen.getAllByRole('button', { name: /^(Share|Delete)$/, disabled: false })).toHaveLength(
-    2,
-  );
-  expect(screen.getAllByRole('button', { name: /^(Caption|Use as)/, disabled: true })).toHaveLength(
-    2,
-  );
+  test('allows sharing and deleting', () => {
+    expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeEnabled();
+  });
+
+  test('allows no edits', () => {
+    expect(screen.getByRole('button', { name: 'Caption' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Use as trip cover' })).toBeDisabled();
+  });
 });
 
 test.each([
