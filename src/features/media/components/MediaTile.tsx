@@ -29,6 +29,8 @@ export const MediaTile = memo(function MediaTile({
   const styles = useStyles();
   const badge = uploadStatus === 'phoneOnly' ? null : UPLOAD_STATUSES[uploadStatus];
   const label = formatMediaLabel(asset);
+  // The square crop must keep a snapshot's attribution.
+  const contentPosition = asset.kind === 'mapSnapshot' ? 'bottom left' : 'center';
 
   return (
     <Touchable
@@ -36,7 +38,12 @@ export const MediaTile = memo(function MediaTile({
       onPress={() => onPress(asset)}
       style={styles.tile}
     >
-      <StoredImage path={asset.localPath} aria-hidden style={styles.image} />
+      <StoredImage
+        path={asset.localPath}
+        contentPosition={contentPosition}
+        aria-hidden
+        style={styles.image}
+      />
       {badge && (
         <View
           style={[
