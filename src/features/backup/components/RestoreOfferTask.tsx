@@ -30,7 +30,8 @@ export function RestoreOfferTask(): null {
   const offerRestore = useEffectEvent(async (signal: AbortSignal) => {
     // Without an answer there is no offer; the Backup screen leads to the same restore.
     const tripCount = await countUnknownTrips(context, signal).catch(() => 0);
-    if (tripCount === 0) {
+    const isRestoreOpen = navigation.getState()?.routes.some(route => route.name === 'Restore');
+    if (tripCount === 0 || isRestoreOpen) {
       return;
     }
     const isAccepted = await confirm({

@@ -36,24 +36,28 @@ beforeEach(async () => {
   await createBackedUpPhone(server);
 });
 
-async function signInWithoutPlus(seed?: Seed) {
+async function openSettings(phone: TestServices) {
+  await launchApp(phone);
+  await pressButton('Settings');
+  return phone;
+}
+
+async function signInWithoutPlus(seed?: Seed, openScreen = openSettings) {
   const phone = await createTestServices(seed);
   phone.backend.onPost('/auth/code').reply(204);
   phone.backend.onPost('/auth/verify').reply(200, { token: ACCOUNT_ID });
   phone.backend.onGet('/account').reply(200, buildAccountBody({ id: ACCOUNT_ID }));
   server.connectPhone(phone);
-  await launchApp(phone);
-  await pressButton('Settings');
+  await openScreen(phone);
   await pressButton('Sign in');
   await requestCode();
   fireEvent.changeText(await screen.findByLabelText('Code'), SIGN_IN_CODE);
-  await waitFor(() => expect(phone.backend.history.get.at(-1).url).toBe('/media'));
+  await waitFor(() => expect(phone.backend.history.get.map(({ url }) => url)).toContain('/media'));
   await runAndFlush();
 }
 
 async function openRestoreScreen(phone: TestServices) {
-  await launchApp(phone);
-  await pressButton('Settings');
+  await openSettings(phone);
   await pressButton('Cloud backup');
   await pressButton('Restore trips');
   return phone;
@@ -70,6 +74,12 @@ test('after a sign-in, also without Plus, the offer restores the backed-up trip'
 
 test('there is no offer when the phone has every backed-up trip', async () => {
   await signInWithoutPlus({ trips: [buildTrip()] });
+
+  expect(screen.queryByText('Restore your trips?')).toBeNull();
+});
+
+test('there is no offer after a sign-in from the restore screen', async () => {
+  await signInWithoutPlus({}, openRestoreScreen);
 
   expect(screen.queryByText('Restore your trips?')).toBeNull();
 });
