@@ -3,6 +3,8 @@ import type { Pin, PinAppearance } from './pin';
 // In CSS pixels.
 const MIN_BADGE_DISTANCE = 30;
 const MIN_DOT_DISTANCE = 14;
+/** The room below a pin's tip that its dot takes. */
+const DOT_HEIGHT = 10;
 /** Between the numbers of a dense route, which would otherwise hide its whole line. */
 const MIN_DENSE_BADGE_DISTANCE = 80;
 const MIN_DENSE_PIN_COUNT = 50;
@@ -44,8 +46,8 @@ function fitNames(pins: readonly ProjectedPin[], measurePin: MeasurePin): Projec
       (other, otherIndex) =>
         otherIndex !== index &&
         Math.abs(pin.x - other.pin.x) < (box.width + other.width) / 2 &&
-        pin.y > other.pin.y - other.height &&
-        other.pin.y > pin.y - box.height,
+        pin.y + DOT_HEIGHT > other.pin.y - other.height &&
+        other.pin.y + DOT_HEIGHT > pin.y - box.height,
     );
     if (!isOverlapping) {
       boxes[index] = box;

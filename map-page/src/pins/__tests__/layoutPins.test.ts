@@ -21,7 +21,7 @@ function listNames(candidates: ProjectedPin[]) {
 }
 
 test('names pins that have room side by side or one above the other', () => {
-  expect(listNames([buildPin(0), buildPin(120), buildPin(0, 40)])).toEqual([
+  expect(listNames([buildPin(0), buildPin(120), buildPin(0, 50)])).toEqual([
     'Camp',
     'Camp',
     'Camp',
@@ -38,6 +38,12 @@ test('gives the room for one name to the more important pin', () => {
 
 test('drops the name of a highlighted pin that would cover its neighbour', () => {
   expect(listNames([buildPin(0, 0, true), buildPin(50)])).toEqual([null, null]);
+});
+
+test('drops a name that would cover the dot of the pin above it', () => {
+  const [, lowerName] = listNames([buildPin(0), buildPin(50, 42)]);
+
+  expect(lowerName).toBeNull();
 });
 
 test('draws a pin that has no room for its number as a dot', () => {
