@@ -16,9 +16,12 @@ import { PageThumbnail } from './PageThumbnail';
 
 /** Half of the gap between two cards. */
 export const PAGE_CARD_PADDING = spacing.md / 2;
+const ROW_THUMBNAIL_WIDTH = 88;
 
 export interface PageCardProps extends JournalPage {
   tripDates: DateRange;
+  /** Puts the text beside a small thumbnail, where it has the width to wrap. */
+  isRow: boolean;
   onPress(canvas: Canvas): void;
   onOpenMenu?(canvas: Canvas): void;
   onRefreshThumbnail: RefreshThumbnail | undefined;
@@ -28,12 +31,14 @@ export const PageCard = memo(function PageCard({
   canvas,
   isReadOnly,
   tripDates,
+  isRow,
   onPress,
   onOpenMenu,
   onRefreshThumbnail,
 }: PageCardProps): ReactNode {
   const day = formatTripDay(tripDates, canvas.dayDate);
   const typeLabel = CANVAS_TYPE_LABELS[canvas.type];
+  const maxLineCount = isRow ? undefined : 1;
   const openMenu = onOpenMenu && (() => onOpenMenu(canvas));
 
   return (
@@ -42,22 +47,27 @@ export const PageCard = memo(function PageCard({
         aria-label={`${canvas.title}, ${day}, ${typeLabel}${isReadOnly ? ', read-only' : ''}`}
         onPress={() => onPress(canvas)}
         onLongPress={openMenu}
+        style={isRow ? styles.row : styles.tile}
       >
-        <PageThumbnail canvas={canvas} onRefresh={onRefreshThumbnail} />
-        {isReadOnly && (
-          <View style={styles.lock}>
-            <Icon icon={Lock} color="onPrimary" size={14} />
-          </View>
-        )}
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
-          {canvas.title}
-        </Text>
-        <Text numberOfLines={1} variant="caption" color="muted" style={styles.details}>
-          <Text variant="captionStrong" color="primary">
-            {day}
+        <View style={isRow && styles.rowThumbnail}>
+          <PageThumbnail canvas={canvas} onRefresh={onRefreshThumbnail} />
+          {isReadOnly && (
+            <View style={styles.lock}>
+              <Icon icon={Lock} color="onPrimary" size={14} />
+            </View>
+          )}
+        </View>
+        <View style={isRow && styles.rowText}>
+          <Text variant="bodyStrong" numberOfLines={maxLineCount}>
+            {canvas.title}
           </Text>
-          {` · ${typeLabel}`}
-        </Text>
+          <Text numberOfLines={maxLineCount} variant="caption" color="muted" style={styles.details}>
+            <Text variant="captionStrong" color="primary">
+              {day}
+            </Text>
+            {` · ${typeLabel}`}
+          </Text>
+        </View>
       </Touchable>
       {openMenu && (
         <IconButton
@@ -75,6 +85,10 @@ export const PageCard = memo(function PageCard({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: PAGE_CARD_PADDING, paddingBottom: 14 },
+  tile: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.md },
+  rowThumbnail: { width: ROW_THUMBNAIL_WIDTH },
+  rowText: { flex: 1 },
   lock: {
     position: 'absolute',
     top: spacing.sm,
@@ -83,7 +97,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: photoColors.scrim,
   },
-  title: { marginTop: spacing.sm },
   details: { marginRight: spacing.xl },
   menuButton: { position: 'absolute', right: 0, bottom: 0, paddingLeft: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import Copy from 'lucide-react-native/icons/copy';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
@@ -34,7 +34,7 @@ export function PageMenu({
           isDisabled: isReadOnly,
           onPress: () => onEditDetails(canvas),
         },
-        { label: 'Duplicate page', icon: Copy, onPress: () => onDuplicate(canvas) },
+        { label: 'Duplicate page', icon: CopyPlus, onPress: () => onDuplicate(canvas) },
         { label: 'Export as image', icon: Share, onPress: () => onExport(canvas) },
         { label: 'Delete page', icon: Trash, isDestructive: true, onPress: () => onDelete(canvas) },
       ]}

@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { SampleCanvases, withSampleJournal } from '../../../../dev/fixtures/journalStories';
-import { buildTrip } from '../../../../dev/fixtures/records';
+import { buildCanvas, buildTrip } from '../../../../dev/fixtures/records';
 import { createCallbacks } from '../../../../dev/fixtures/storyHelpers';
 import { buildJournalPages } from '../utils/journalPages';
 import { CanvasExportScreenView } from './CanvasExportScreen.view';
@@ -41,6 +41,20 @@ export const Populated: Story = {
       )}
     </SampleCanvases>
   ),
+};
+
+const longNamedTrip = buildTrip({
+  name: 'Pacific Crest Trail, northbound from Campo to Manning Park',
+});
+
+export const LongNames: Story = {
+  args: {
+    trips: [longNamedTrip],
+    selectedTrip: longNamedTrip,
+    pages: buildJournalPages([
+      buildCanvas({ title: 'The day we took the wrong ridge and found the better lake' }),
+    ]),
+  },
 };
 
 export const Empty: Story = {};

@@ -1,9 +1,10 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Screen } from '../../../components/common/Screen';
 import { Button, type ButtonProps } from '../../../components/ui/Button';
+import { Columns } from '../../../components/ui/Columns';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { UnderlineTabs } from '../../../components/ui/UnderlineTabs';
 import type { Canvas } from '../../../database/schema/canvases';
@@ -76,10 +77,10 @@ function PagesSection(props: JournalScreenViewProps): ReactNode {
           {!header.isReadOnly && pages.some(page => page.isReadOnly) && (
             <ReadOnlyBanner limit="canvases" onUpgrade={props.onUpgrade} />
           )}
-          <View style={styles.buttons}>
+          <Columns style={styles.buttons}>
             <Button {...momentsButton} size="small" style={styles.button} />
             <Button {...shapesButton} size="small" style={styles.button} />
-          </View>
+          </Columns>
         </>
       }
     />

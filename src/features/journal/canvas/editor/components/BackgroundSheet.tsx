@@ -5,6 +5,7 @@ import { SheetList } from '../../../../../components/modals/SheetList';
 import { Text } from '../../../../../components/ui/Text';
 import { Touchable } from '../../../../../components/ui/Touchable';
 import type { Canvas } from '../../../../../database/schema/canvases';
+import { useHasLargeText } from '../../../../../hooks/useHasLargeText';
 import { createStyles } from '../../../../../theme/createStyles';
 import { canvasColors, radii, spacing } from '../../../../../theme/tokens';
 import { PageThumbnail } from '../../../components/PageThumbnail';
@@ -15,7 +16,6 @@ import { CanvasPage } from '../../rendering/CanvasPage';
 import type { PageResources } from '../../rendering/PageResources';
 import type { BackgroundChoice } from '../hooks/useBackground';
 
-const COLUMN_COUNT = 3;
 const PLAIN_LABELS = { none: 'None', nightSky: 'Night sky' };
 
 interface BackgroundSheetProps {
@@ -87,18 +87,21 @@ function BackgroundTile({
 export function BackgroundSheet(props: BackgroundSheetProps): ReactNode {
   const styles = useStyles();
   const { momentsCanvases, onClose } = props;
+  const columnCount = useHasLargeText() ? 2 : 3;
 
   return (
     <Sheet title="Background" layout="list" onClose={onClose}>
-      <Text variant="detail" color="muted">
-        {momentsCanvases.length > 0
-          ? 'Draw on paper, under the stars, or over a picture of one of your Moments pages.'
-          : 'Draw on paper or under the stars. Moments pages show up here once you make one.'}
-      </Text>
       <View style={styles.grid}>
         <SheetList<BackgroundChoice>
           data={['none', 'nightSky', ...momentsCanvases]}
-          numColumns={COLUMN_COUNT}
+          numColumns={columnCount}
+          ListHeaderComponent={
+            <Text variant="detail" color="muted" style={styles.introduction}>
+              {momentsCanvases.length > 0
+                ? 'Draw on paper, under the stars, or over a picture of one of your Moments pages.'
+                : 'Draw on paper or under the stars. Moments pages show up here once you make one.'}
+            </Text>
+          }
           keyExtractor={choice => (typeof choice === 'string' ? choice : choice.id)}
           renderItem={({ item }) => <BackgroundTile {...props} choice={item} />}
         />
@@ -109,6 +112,7 @@ export function BackgroundSheet(props: BackgroundSheetProps): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   grid: { flex: 1, marginHorizontal: -spacing.xs },
+  introduction: { marginHorizontal: spacing.xs, marginBottom: spacing.md },
   tile: { gap: spacing.xs, paddingHorizontal: spacing.xxs, paddingBottom: spacing.lg },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.lg },
   selectedRing: { borderColor: colors.primary },

@@ -1,25 +1,13 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import Highlighter from 'lucide-react-native/icons/highlighter';
-import PaintBucket from 'lucide-react-native/icons/paint-bucket';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '../../../../../components/modals/Sheet';
 import { canvasColors, spacing } from '../../../../../theme/tokens';
 import { isPenTool } from '../../model/drag';
-import { BRUSHES, type Brush } from '../../model/elements';
+import { type Brush } from '../../model/elements';
 import { useEditor, useEditorState } from '../state/editor';
 import { applyColor, useActiveStyle } from '../state/styleCommands';
+import { BrushPicker } from './BrushPicker';
 import { INK_NAMES, InkSwatch, type InkName } from './InkSwatch';
-import { ToolButton } from './ToolButton';
-
-export const BRUSH_OPTIONS: Record<Brush, { icon: LucideIcon; label: string }> = {
-  pen: { icon: Pencil, label: 'Solid' },
-  highlighter: { icon: Highlighter, label: 'Highlighter' },
-  dashed: { icon: CircleDashed, label: 'Dashed' },
-  filled: { icon: PaintBucket, label: 'Filled' },
-};
 
 /** Offers every ink and, for a pen, its styles. A choice closes it. */
 export function InkSheet({ onClose }: { onClose(): void }): ReactNode {
@@ -39,19 +27,7 @@ export function InkSheet({ onClose }: { onClose(): void }): ReactNode {
 
   return (
     <Sheet title={activeBrush ? 'Pen and ink' : 'Ink'} onClose={onClose}>
-      {activeBrush && (
-        <View role="radiogroup" aria-label="Pen style" style={styles.grid}>
-          {BRUSHES.map(brush => (
-            <View key={brush} style={styles.cell}>
-              <ToolButton
-                {...BRUSH_OPTIONS[brush]}
-                isSelected={brush === activeBrush}
-                onPress={() => selectBrush(brush)}
-              />
-            </View>
-          ))}
-        </View>
-      )}
+      {activeBrush && <BrushPicker selectedBrush={activeBrush} onSelect={selectBrush} />}
       <View role="radiogroup" aria-label="Ink" style={styles.grid}>
         {INK_NAMES.map(name => (
           <View key={name} style={styles.cell}>

@@ -2,98 +2,31 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Grip from 'lucide-react-native/icons/grip';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../../../components/ui/Button';
 import { Icon } from '../../../../../components/ui/Icon';
 import { IconButton } from '../../../../../components/ui/IconButton';
 import { Text } from '../../../../../components/ui/Text';
 import { Touchable } from '../../../../../components/ui/Touchable';
 import { createStyles } from '../../../../../theme/createStyles';
-import {
-  canvasColors,
-  MAX_COMPACT_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-} from '../../../../../theme/tokens';
-import { getCommonValue, SIZE_NAMES } from '../../model/styles';
+import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../../../../theme/tokens';
 import { pasteClipboard, useHasClipboardContent } from '../state/clipboard';
 import { useEditor, useEditorState, useIsSelectionLocked, type EditorState } from '../state/editor';
-import { applyColor, applySize, useActiveStyle } from '../state/styleCommands';
-import { InkSwatch, INK_NAMES, type InkName } from './InkSwatch';
-import { SizeButton } from './SizeButton';
+import { StripDivider } from './StripDivider';
+import { StyleControls } from './StyleControls';
 import { MAX_TOOL_FONT_SCALE } from './ToolButton';
 
 const STRIP_HEIGHT = 50;
-const PAPER_INKS: InkName[] = ['graphite', 'blue', 'rust', 'green'];
-const NIGHT_SKY_INKS: InkName[] = ['yellow', 'white', 'periwinkle', 'peach'];
-const BORDER_INKS: InkName[] = ['white', 'graphite', 'blue', 'rust'];
-
-/** The active ink replaces the last of `names` when it is not among them. */
-function includeActiveInk(names: InkName[], color: string | undefined): InkName[] {
-  const activeName = INK_NAMES.find(name => canvasColors.inks[name] === color);
-  return activeName && !names.includes(activeName) ? [...names.slice(0, -1), activeName] : names;
-}
 
 /** Returns what to say in place of the controls when there is nothing to style. */
 function getHint({ tool, selection }: EditorState, isSelectionLocked: boolean): string | null {
   if (isSelectionLocked) {
-    return 'Lined panels are read-only without a subscription.';
+    return 'Lined panels are read-only on Free.';
   }
   if (tool === 'eraser') {
-    return 'Swipe over strokes and ruler lines to erase them.';
+    return 'Swipe over ink to erase it.';
   }
   return tool === 'select' && selection.length === 0
     ? 'Tap items or drag a box to select them.'
     : null;
-}
-
-function StyleControls({ onOpenInks }: { onOpenInks(): void }): ReactNode {
-  const styles = useStyles();
-  const editor = useEditor();
-  const style = useActiveStyle();
-  const subject = useEditorState(
-    ({ tool, selection }) => getCommonValue(selection.map(element => element.kind)) ?? tool,
-  );
-  const backgroundInks = editor.canvas.backgroundType === 'nightSky' ? NIGHT_SKY_INKS : PAPER_INKS;
-
-  return (
-    <>
-      {includeActiveInk(subject === 'image' ? BORDER_INKS : backgroundInks, style.color).map(
-        name => {
-          const color = canvasColors.inks[name];
-          const isSelected = color === style.color;
-          return (
-            <InkSwatch
-              key={name}
-              name={name}
-              isSelected={isSelected}
-              onPress={isSelected ? onOpenInks : () => applyColor(editor, color)}
-            />
-          );
-        },
-      )}
-      <View style={styles.divider} />
-      {subject === 'linedPanel' ? (
-        <Button
-          variant="link"
-          size="small"
-          label="Line settings"
-          onPress={editor.openLinedStationery}
-          style={styles.link}
-        />
-      ) : (
-        SIZE_NAMES.map(size => (
-          <SizeButton
-            key={size}
-            size={size}
-            subject={subject === 'text' || subject === 'star' ? subject : 'line'}
-            isSelected={size === style.size}
-            onPress={() => applySize(editor, size)}
-          />
-        ))
-      )}
-    </>
-  );
 }
 
 function DotGridToggle({ isOn, onPress }: { isOn: boolean; onPress(): void }): ReactNode {
@@ -144,7 +77,7 @@ export function StyleStrip({ onOpenInks, onToggleDotGrid }: StyleStripProps): Re
           {hint}
         </Text>
       )}
-      <View style={styles.divider} />
+      <StripDivider />
       {(!isMoments || (hint !== null && hasClipboardContent)) && (
         <IconButton
           icon={ClipboardPaste}
@@ -171,8 +104,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.raised,
   },
   hint: { flex: 1, paddingHorizontal: spacing.lg },
-  link: { flexGrow: 3, flexShrink: 1, width: 3 * sizes.touchTarget },
-  divider: { width: 1, height: 24, marginRight: 1, backgroundColor: colors.border },
   toggle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

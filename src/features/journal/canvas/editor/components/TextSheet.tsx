@@ -6,11 +6,12 @@ import { Sheet } from '../../../../../components/modals/Sheet';
 import { Button } from '../../../../../components/ui/Button';
 import { FormTextField } from '../../../../../components/ui/FormTextField';
 import { useServices } from '../../../../../services/ServicesContext';
-import { fonts } from '../../../../../theme/tokens';
+import { fonts, MAX_FONT_SIZE } from '../../../../../theme/tokens';
 import { createTextFormSchema, getElementText, type TextualElement } from '../../model/elementText';
 import { useEditor } from '../state/editor';
 import { editText, saveText } from '../state/textCommands';
 
+const FONT_SIZE = 24;
 const TEXTS: Record<TextualElement['kind'], { title: string; label: string; placeholder: string }> =
   {
     text: { title: 'Write on the page', label: 'Text', placeholder: 'A title, a date, a thought' },
@@ -52,6 +53,7 @@ export function TextSheet({ target }: { target: TextualElement }): ReactNode {
         placeholder={placeholder}
         multiline
         autoFocus
+        maxFontSizeMultiplier={MAX_FONT_SIZE / FONT_SIZE}
         inputStyle={styles.input}
       />
       <Button
@@ -66,5 +68,5 @@ export function TextSheet({ target }: { target: TextualElement }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 116, fontFamily: fonts.handwriting, fontSize: 24 },
+  input: { minHeight: 116, fontFamily: fonts.handwriting, fontSize: FONT_SIZE },
 });

@@ -21,7 +21,7 @@ import { isPenTool, type Tool } from '../../model/drag';
 import { useEditor, useEditorState } from '../state/editor';
 import { insertLinedPanel } from '../state/insertCommands';
 import { selectTool } from '../state/styleCommands';
-import { BRUSH_OPTIONS } from './InkSheet';
+import { BRUSH_OPTIONS } from './BrushPicker';
 import { ToolButton } from './ToolButton';
 
 const TOOL_OPTIONS: Record<Tool, { icon: LucideIcon; label: string }> = {
