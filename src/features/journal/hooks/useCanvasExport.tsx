@@ -8,7 +8,7 @@ import { EXPORTS_DIRECTORY } from '../../../utils/cachePaths';
 import { buildFileName } from '../../../utils/fileNames';
 import { useCanvasCapture } from './useCanvasCapture';
 
-const EXPORT_WIDTH_PX = 1440;
+export const EXPORT_WIDTH_PX = 1440;
 
 interface CanvasExport {
   /** Shows its own progress and failure. */

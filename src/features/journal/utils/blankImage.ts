@@ -1,14 +1,13 @@
 import type { Bitmap } from '../../../services/imageProcessor';
 import { canvasColors } from '../../../theme/tokens';
+import { parseColor } from '../canvas/rendering/colors';
 
 const SAMPLE_SIZE = { width: 24, height: 36 };
 
 /** Allows for JPEG artifacts, and still tells the paper color from white. */
 const CHANNEL_TOLERANCE = 4;
 
-const PAPER_CHANNELS = [1, 3, 5].map(offset =>
-  parseInt(canvasColors.paper.slice(offset, offset + 2), 16),
-);
+const PAPER_CHANNELS = parseColor(canvasColors.paper);
 
 function isSimilarColor(first: readonly number[], second: readonly number[]): boolean {
   return first.every((value, index) => Math.abs(value - (second[index] ?? 0)) <= CHANNEL_TOLERANCE);

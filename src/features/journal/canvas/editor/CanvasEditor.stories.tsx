@@ -8,13 +8,14 @@ import { useDatabase } from '../../../../database/DatabaseContext';
 import { listCanvases, updateCanvas } from '../../../../database/repositories/canvases';
 import type { Canvas } from '../../../../database/schema/canvases';
 import { canvasColors } from '../../../../theme/tokens';
-import { getCanvasImagePath, getMediaPath } from '../../../../utils/tripPaths';
+import { getCanvasImagePath } from '../../../../utils/tripPaths';
 import { useMediaAssets } from '../../../media/hooks/useMediaAssets';
 import { useCanvases } from '../../hooks/useCanvases';
 import { useLinedSettings } from '../../hooks/useLinedSettings';
 import { readElements } from '../canvasContent';
-import { createCallout, createLine } from '../model/createElements';
+import { createCallout, createImage, createLine } from '../model/createElements';
 import type { CanvasElement, ElementDraft, ElementKind } from '../model/elements';
+import { getCenter, PAGE_RECT } from '../model/geometry';
 import {
   CanvasEditorScreenView,
   type CanvasEditorScreenViewProps,
@@ -22,6 +23,7 @@ import {
 import { createEditorStore, type Editor, type EditorState } from './state/editor';
 
 const SHAPES_TITLE = 'Stars over Golden Lakes';
+const SAMPLE_SNAPSHOT = { id: `${TRIP_ID}-map`, width: 600, height: 800 };
 
 interface SampleEditorProps extends Partial<CanvasEditorScreenViewProps> {
   sampleTitle: string;
@@ -128,6 +130,12 @@ export const Typing: Story = {
   },
 };
 
+export const TypingCaption: Story = {
+  args: {
+    getState: elements => ({ textTarget: elements.find(element => element.kind === 'image') }),
+  },
+};
+export const Erasing: Story = { args: { getState: () => ({ tool: 'eraser' }) } };
 export const Inks: Story = { args: { sheet: 'inks' } };
 
 export const Menu: Story = { args: { sheet: 'menu' } };
@@ -146,6 +154,8 @@ export const ReadOnly: Story = {
   },
 };
 
+export const ReadOnlyMenu: Story = { args: { ...ReadOnly.args, sheet: 'menu' } };
+
 export const Shapes: Story = {
   args: { sampleTitle: SHAPES_TITLE, getState: () => ({ tool: 'star' }) },
 };
@@ -156,24 +166,25 @@ export const StarsSelected: Story = {
   args: { sampleTitle: SHAPES_TITLE, getState: selectKind('star', 1, 3) },
 };
 
+export const CalloutSelected: Story = {
+  args: { sampleTitle: SHAPES_TITLE, getState: selectKind('callout') },
+};
 export const ShapesOverMap: Story = {
   args: {
     sampleTitle: SHAPES_TITLE,
-    canvasChanges: {
-      backgroundType: 'canvas',
-      backgroundPath: getMediaPath(TRIP_ID, `${TRIP_ID}-map`),
-    },
+    canvasChanges: { backgroundType: 'none' },
     drafts: [
+      createImage(SAMPLE_SNAPSHOT, getCenter(PAGE_RECT), 340, { caption: 'Resupply plan' }),
       createCallout(
-        { x: 150, y: 30, width: 174, height: 60 },
-        { x: 150, y: 112 },
+        { x: 160, y: 62, width: 174, height: 60 },
+        { x: 158, y: 134 },
         'Food cache here!',
         PEN_STYLE,
       ),
       createLine(
         'arrow',
-        { x: 300, y: 470 },
-        { x: 160, y: 408 },
+        { x: 290, y: 430 },
+        { x: 166, y: 372 },
         { ...PEN_STYLE, color: canvasColors.inks.rust },
       ),
     ],
@@ -181,6 +192,9 @@ export const ShapesOverMap: Story = {
   },
 };
 
+export const BackgroundsWithoutMoments: Story = {
+  args: { sampleTitle: SHAPES_TITLE, drafts: [], sheet: 'background', momentsCanvases: [] },
+};
 export const Backgrounds: Story = {
   args: { sampleTitle: SHAPES_TITLE, sheet: 'background' },
   // The picker lists no Shapes page, so the story must not wait for that page's thumbnail.

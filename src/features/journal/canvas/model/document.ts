@@ -1,4 +1,4 @@
-import type { CanvasElement } from './elements';
+import { hasView, isInk, type CanvasElement, type ViewElement } from './elements';
 
 /** The number of consecutive z values in one chunk. */
 const CHUNK_SIZE = 64;
@@ -7,11 +7,13 @@ export interface Chunk {
   index: number;
   /** Ordered by z, and never empty. */
   elements: readonly CanvasElement[];
+  /** Those of `elements` that have a view, so that listing them does not visit every stroke. */
+  viewElements: readonly ViewElement[];
 }
 
 /**
  * A page's elements in chunks, ordered by z. An edit replaces only the chunks that it touches, so
- * the cost of applying and rendering it does not grow with the page.
+ * the cost of applying it does not grow with the page.
  */
 export type CanvasDocument = readonly Chunk[];
 
@@ -27,6 +29,11 @@ function getChunkIndex(element: CanvasElement): number {
 
 export function compareByZ(first: CanvasElement, second: CanvasElement): number {
   return first.z - second.z || (first.id < second.id ? -1 : 1);
+}
+
+function createChunk(index: number, elements: CanvasElement[]): Chunk {
+  elements.sort(compareByZ);
+  return { index, elements, viewElements: elements.filter(hasView) };
 }
 
 export function applyEdit(document: CanvasDocument, { removed, added }: Edit): CanvasDocument {
@@ -45,10 +52,7 @@ export function applyEdit(document: CanvasDocument, { removed, added }: Edit): C
 
   return [
     ...document.filter(chunk => !changedChunks.has(chunk.index)),
-    ...Array.from(changedChunks, ([index, elements]) => ({
-      index,
-      elements: elements.sort(compareByZ),
-    })),
+    ...Array.from(changedChunks, ([index, elements]) => createChunk(index, elements)),
   ]
     .filter(chunk => chunk.elements.length > 0)
     .sort((first, second) => first.index - second.index);
@@ -60,6 +64,12 @@ export function createDocument(elements: readonly CanvasElement[]): CanvasDocume
 
 export function listElements(document: CanvasDocument): CanvasElement[] {
   return document.flatMap(chunk => chunk.elements);
+}
+
+/** In drawing order. A callout is ink, so its body lies above every photo, panel and text. */
+export function listViewElements(document: CanvasDocument): ViewElement[] {
+  const elements = document.flatMap(chunk => chunk.viewElements);
+  return [...elements.filter(element => !isInk(element)), ...elements.filter(isInk)];
 }
 
 export function getNextZ(document: CanvasDocument): number {

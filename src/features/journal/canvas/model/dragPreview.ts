@@ -2,8 +2,9 @@ import type { Drag, DragContext } from './drag';
 import type { CanvasElement } from './elements';
 import { getBounds, getCorners } from './geometry';
 import { getLiveStrokePath } from './liveStroke';
+import { getDotsPath, getPolygonPath } from './pathData';
 import { reshapeElement } from './selectionDrags';
-import { getDotsPath, getPolygonPath, getShapePath } from './shapePaths';
+import { getShapePath } from './shapePaths';
 import { getDrawnShape } from './toolDrags';
 
 function getOutlinePath(element: CanvasElement): string {

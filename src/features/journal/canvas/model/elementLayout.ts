@@ -1,5 +1,5 @@
 import type { CanvasElement, ElementDraft } from './elements';
-import { resizeFrame, type Frame } from './geometry';
+import { PAGE_RECT, resizeFrame, type Frame } from './geometry';
 import { BASELINE_OFFSET_RATIO, LINE_HEIGHT_RATIO, wrapText } from './textLayout';
 
 export const PANEL_PADDING = { horizontal: 11, top: 10, bottom: 6 };
@@ -48,23 +48,28 @@ export function layOutImage({ payload, width }: ElementDraft<'image'>): {
   return { caption, footerHeight: caption.height + 2 * CAPTION_PADDING };
 }
 
-/** `height` exceeds the frame's when the shared `spacing` has grown since the panel was edited. */
+/**
+ * `height` exceeds the frame's when the shared `spacing` has grown since the panel was edited. What
+ * would then extend below the page extends above the frame instead, by `upwardGrowth`.
+ */
 export function layOutPanel(
   panel: ElementDraft<'linedPanel'>,
   spacing: number,
-): { story: TextBlock; height: number; lineOffsets: number[] } {
+): { story: TextBlock; height: number; upwardGrowth: number; lineOffsets: number[] } {
   const fontSize = Math.min(spacing * PANEL_FONT_RATIO, MAX_PANEL_FONT_SIZE);
   const maxWidth = panel.width - 2 * PANEL_PADDING.horizontal;
   const story = layOutBlock(panel.payload.text, fontSize, maxWidth, spacing);
   const padding = PANEL_PADDING.top + PANEL_PADDING.bottom;
   const height = Math.max(panel.height, story.height + padding);
+  const overflow = panel.y + height - PAGE_RECT.height;
+  const upwardGrowth = Math.max(Math.min(overflow, height - panel.height, panel.y), 0);
   const firstBaseline = PANEL_PADDING.top + spacing / 2 + fontSize * BASELINE_OFFSET_RATIO;
   const lineCount = Math.floor((height - PANEL_PADDING.bottom - firstBaseline) / spacing) + 1;
   const lineOffsets = Array.from(
     { length: lineCount },
     (_, index) => firstBaseline + index * spacing,
   );
-  return { story, height, lineOffsets };
+  return { story, height, upwardGrowth, lineOffsets };
 }
 
 function getFittedFrame(element: ElementDraft, lineSpacing: number): Frame {
@@ -78,10 +83,9 @@ function getFittedFrame(element: ElementDraft, lineSpacing: number): Frame {
     }
     case 'linedPanel': {
       const panel = { ...element, width: Math.max(width, MIN_PANEL_WIDTH) };
-      return resizeFrame(element, {
-        width: panel.width,
-        height: layOutPanel(panel, lineSpacing).height,
-      });
+      const layout = layOutPanel(panel, lineSpacing);
+      const frame = resizeFrame(element, { width: panel.width, height: layout.height });
+      return { ...frame, y: frame.y - layout.upwardGrowth };
     }
     case 'image': {
       const { borderWidth } = element.payload;

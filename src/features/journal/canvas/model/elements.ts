@@ -66,6 +66,13 @@ export function isInk(element: CanvasElement): element is CanvasElement<InkKind>
   return element.kind !== 'text' && element.kind !== 'image' && element.kind !== 'linedPanel';
 }
 
+/** A callout's body and text are a view; its outline is ink. */
+export type ViewElement = CanvasElement<'text' | 'image' | 'linedPanel' | 'callout'>;
+
+export function hasView(element: CanvasElement): element is ViewElement {
+  return !isInk(element) || element.kind === 'callout';
+}
+
 export function updatePayload<Element extends ElementDraft>(
   element: Element,
   changes: Partial<Element['payload']>,

@@ -1,10 +1,12 @@
 import { getDistance, interpolatePoints, ORIGIN, type Point } from './geometry';
-import { formatPoint, getDotsPath, getPolylinePath } from './shapePaths';
+import { formatPoint, getDotsPath, getPolylinePath } from './pathData';
 import { recognizeShape } from './shapeRecognition';
 import { sampleSpline, smoothPoints } from './smoothing';
 
 // In points on screen, so that drawing feels the same at every zoom.
 const SMOOTHING_SPACING = 3;
+/** A resting finger keeps reporting smaller moves, each of which would redraw the live layer. */
+const MIN_MOVE_DISTANCE = 0.5;
 /** A finger slides a little as it lifts, which must not change a smoothed or snapped stroke. */
 const RESUME_DISTANCE = 7;
 
@@ -32,7 +34,8 @@ function isPaused(stroke: LiveStroke): boolean {
 export function extendStroke(stroke: LiveStroke, point: Point, scale: number): LiveStroke {
   'worklet';
   const previous = stroke.inputPoints.at(-1) ?? point;
-  if (isPaused(stroke) && getDistance(previous, point) * scale < RESUME_DISTANCE) {
+  const minDistance = isPaused(stroke) ? RESUME_DISTANCE : MIN_MOVE_DISTANCE;
+  if (getDistance(previous, point) * scale < minDistance) {
     return stroke;
   }
   const midpoint = interpolatePoints(previous, point, 0.5);

@@ -10,6 +10,7 @@ import {
   type Frame,
   type Point,
 } from './geometry';
+import { getBrushWidth } from './styles';
 
 // In points on screen.
 const OUTLINE_PADDING = 5;
@@ -39,9 +40,22 @@ export function getOnlyElement(elements: readonly CanvasElement[]): CanvasElemen
   return elements.length === 1 ? (elements[0] ?? null) : null;
 }
 
+/** A dot's own frame has no size, however wide its ink, so it would put no limit on scaling. */
+function getVisibleFrame(element: CanvasElement): Frame {
+  if (element.kind !== 'stroke') {
+    return element;
+  }
+  const inkWidth = getBrushWidth(element.payload.brush, element.payload.strokeWidth);
+  const size = { width: element.width + inkWidth, height: element.height + inkWidth };
+  return createFrame(getCenter(element), size, element.rotation);
+}
+
 /** `elements` must not be empty. */
 export function getEnclosingFrame(elements: readonly CanvasElement[]): Frame {
-  return getOnlyElement(elements) ?? { ...getBounds(elements.flatMap(getCorners)), rotation: 0 };
+  const element = getOnlyElement(elements);
+  return element
+    ? getVisibleFrame(element)
+    : { ...getBounds(elements.map(getVisibleFrame).flatMap(getCorners)), rotation: 0 };
 }
 
 function getTransformHandles(outline: Frame, scale: number): Handle[] {

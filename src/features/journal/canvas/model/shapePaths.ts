@@ -1,13 +1,7 @@
 import { clamp } from '../../../../utils/clamp';
 import type { ElementDraft } from './elements';
-import {
-  convertFromLocal,
-  getFramePoint,
-  rotatePoint,
-  roundToDigits,
-  type Frame,
-  type Point,
-} from './geometry';
+import { convertFromLocal, getFramePoint, rotatePoint, type Frame, type Point } from './geometry';
+import { formatPoint, getPolygonPath, getPolylinePath } from './pathData';
 
 // SVG path data in page units. The renderers and the live preview of a gesture both use it.
 
@@ -17,27 +11,6 @@ const CALLOUT_CORNER_RADIUS = 14;
 const CALLOUT_TAIL_HALF_WIDTH = 10;
 
 export type ShapeDraft = ElementDraft<'rulerLine' | 'arrow' | 'star' | 'callout'>;
-
-export function formatPoint({ x, y }: Point): string {
-  'worklet';
-  return `${roundToDigits(x, 2)} ${roundToDigits(y, 2)}`;
-}
-
-export function getPolylinePath(points: readonly Point[]): string {
-  'worklet';
-  return `M${points.map(formatPoint).join('L')}`;
-}
-
-export function getPolygonPath(points: readonly Point[]): string {
-  'worklet';
-  return `${getPolylinePath(points)}Z`;
-}
-
-/** Draws a dot at each of `points` when it is stroked with round caps. */
-export function getDotsPath(points: readonly Point[]): string {
-  'worklet';
-  return points.map(point => `M${formatPoint(point)}h0.01`).join('');
-}
 
 function getLinePath(line: Frame): string {
   'worklet';

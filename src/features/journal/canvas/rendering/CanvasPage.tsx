@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 're
 import { StyleSheet, View } from 'react-native';
 import { canvasColors } from '../../../../theme/tokens';
 import type { CanvasContent } from '../canvasContent';
-import { createDocument } from '../model/document';
+import { createDocument, listViewElements } from '../model/document';
 import { PAGE_RECT } from '../model/geometry';
 import { InkLayer } from './InkLayer';
 import { getBackgroundImagePath, PageBackground } from './PageBackground';
@@ -60,7 +60,7 @@ export function CanvasPage({
     <PageResourcesContext value={resources}>
       <View style={[styles.page, { width, height: PAGE_RECT.height * scale }]}>
         <PageBackground canvas={canvas} projection={projection} />
-        <ViewLayer chunks={document} scale={scale} />
+        <ViewLayer elements={listViewElements(document)} scale={scale} />
         <InkLayer chunks={document} projection={projection} />
       </View>
     </PageResourcesContext>

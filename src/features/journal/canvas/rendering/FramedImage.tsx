@@ -2,6 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { StoredImage } from '../../../../components/common/StoredImage';
+import type { MediaAsset } from '../../../../database/schema/mediaAssets';
 import { canvasColors, fonts, themes } from '../../../../theme/tokens';
 import { layOutImage } from '../model/elementLayout';
 import type { CanvasElement } from '../model/elements';
@@ -14,6 +15,14 @@ const { graphite, white } = canvasColors.inks;
 // A page looks the same in both themes.
 const { muted, raised } = themes.light.colors;
 const MEDIA_LABELS = { photo: 'Photo', mapSnapshot: 'Map snapshot' };
+/** The map's attribution starts at the bottom left corner and spans up to this fraction of the width. */
+const ATTRIBUTION_WIDTH_RATIO = 0.85;
+
+/** A photo fills any frame. A snapshot stops growing before a narrow one would crop its attribution. */
+function getMaxImageHeight(media: MediaAsset, visibleWidth: number): number | undefined {
+  const maxWidth = visibleWidth / ATTRIBUTION_WIDTH_RATIO;
+  return media.kind === 'mapSnapshot' ? (maxWidth * media.height) / media.width : undefined;
+}
 
 function Placeholder({ message, scale }: { message: string; scale: number }): ReactNode {
   return (
@@ -39,6 +48,7 @@ export function FramedImage({ image, scale }: FramedImageProps): ReactNode {
   const { caption, footerHeight } = layOutImage(image);
   const label = media ? MEDIA_LABELS[media.kind] : 'Deleted photo';
   const border = borderWidth * scale;
+  const visibleWidth = image.width * scale - 2 * border;
 
   return (
     <View
@@ -47,19 +57,19 @@ export function FramedImage({ image, scale }: FramedImageProps): ReactNode {
       aria-label={caption ? `${label}: ${image.payload.caption}` : label}
       style={[styles.fill, { backgroundColor: borderColor, boxShadow: getPaperShadow(scale) }]}
     >
-      <View style={[styles.fill, { marginTop: border, marginHorizontal: border }]}>
+      <View style={[styles.imageArea, { marginTop: border, marginHorizontal: border }]}>
         {media && !hasFailed ? (
           <StoredImage
             path={media.localPath}
             cachePolicy="memory"
-            // Cropping a snapshot must keep the corner that holds the map's attribution.
+
             contentPosition={media.kind === 'mapSnapshot' ? 'bottom left' : 'center'}
             onDisplay={() => onImageDisplay?.(image.id)}
             onError={() => {
               setHasFailed(true);
               onImageError?.();
             }}
-            style={styles.fill}
+            style={[styles.fill, { maxHeight: getMaxImageHeight(media, visibleWidth) }]}
           />
         ) : (
           <Placeholder message={media ? 'Can’t show photo' : 'Photo deleted'} scale={scale} />
@@ -82,6 +92,7 @@ export function FramedImage({ image, scale }: FramedImageProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  imageArea: { flex: 1, justifyContent: 'center' },
   footer: { justifyContent: 'center' },
   placeholder: {
     flex: 1,

@@ -1,25 +1,28 @@
 import { memo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { shallow } from 'zustand/shallow';
-import type { Chunk } from '../model/document';
-import { getInkPaths, type InkStyle } from './inkPaths';
+import { listElements, type Chunk } from '../model/document';
+import { batchInkPaths, getInkPaths, ROUND_ENDS, type InkPath } from './inkPaths';
 import { PageSvg, type PageProjection } from './PageSvg';
 
-const InkPath = memo(function InkPath({
+const InkPathView = memo(function InkPathView({
   data,
   style,
-}: {
-  data: string;
-  style: InkStyle;
-}): ReactNode {
-  return <Path testID="ink" d={data} strokeLinecap="round" strokeLinejoin="round" {...style} />;
+}: Pick<InkPath, 'data' | 'style'>): ReactNode {
+  return <Path testID="ink" d={data} {...ROUND_ENDS} {...style} />;
 });
 
-const InkChunk = memo(function InkChunk({ chunk }: { chunk: Chunk }): ReactNode {
-  return getInkPaths(chunk.elements).map(({ key, data, style }) => (
-    <InkPath key={key} data={data} style={style} />
-  ));
-});
+export function renderInkPaths(paths: readonly InkPath[]): ReactNode {
+  return paths.map(({ key, data, style }) => <InkPathView key={key} data={data} style={style} />);
+}
+
+/** Apart from the `Svg`, so that a pinch does not join the paths again. */
+const BatchedInk = memo(
+  function BatchedInk({ chunks }: { chunks: readonly Chunk[] }): ReactNode {
+    return renderInkPaths(batchInkPaths(getInkPaths(listElements(chunks))));
+  },
+  (previous, next) => shallow(previous.chunks, next.chunks),
+);
 
 interface InkLayerProps {
   chunks: readonly Chunk[];
@@ -27,18 +30,12 @@ interface InkLayerProps {
 }
 
 /** Draws the ink of `chunks` in one `Svg`. Android redraws all of it when any chunk changes. */
-export const InkLayer = memo(
-  function InkLayer({ chunks, projection }: InkLayerProps): ReactNode {
-    return (
-      chunks.length > 0 && (
-        <PageSvg projection={projection}>
-          {chunks.map(chunk => (
-            <InkChunk key={chunk.index} chunk={chunk} />
-          ))}
-        </PageSvg>
-      )
-    );
-  },
-  (previous, next) =>
-    previous.projection === next.projection && shallow(previous.chunks, next.chunks),
-);
+export function InkLayer({ chunks, projection }: InkLayerProps): ReactNode {
+  return (
+    chunks.length > 0 && (
+      <PageSvg projection={projection}>
+        <BatchedInk chunks={chunks} />
+      </PageSvg>
+    )
+  );
+}

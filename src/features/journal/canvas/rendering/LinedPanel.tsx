@@ -16,11 +16,12 @@ interface LinedPanelProps {
 
 /** Draws `panel` at its size. The parent positions and rotates it. */
 export function LinedPanel({ panel, settings, scale }: LinedPanelProps): ReactNode {
-  const { story, height, lineOffsets } = layOutPanel(panel, settings.spacing);
+  const { story, height, upwardGrowth, lineOffsets } = layOutPanel(panel, settings.spacing);
   const lineWidth = panel.width - 2 * PANEL_PADDING.horizontal;
   const panelStyle = {
     width: panel.width * scale,
     height: height * scale,
+    marginTop: -upwardGrowth * scale,
     paddingTop: PANEL_PADDING.top * scale,
     paddingLeft: PANEL_PADDING.horizontal * scale,
     borderRadius: 3 * scale,

@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 import { useServices } from '../../../../services/ServicesContext';
 import { canvasColors } from '../../../../theme/tokens';
 import { PAGE_RECT } from '../model/geometry';
-import { getDotsPath } from '../model/shapePaths';
+import { getDotsPath } from '../model/pathData';
 import { PageSvg, type PageProjection } from './PageSvg';
 
 const { nightSky, inks } = canvasColors;

@@ -5,7 +5,7 @@ import { StoredImage } from '../../../../components/common/StoredImage';
 import type { Canvas } from '../../../../database/schema/canvases';
 import { canvasColors } from '../../../../theme/tokens';
 import { PAGE_RECT } from '../model/geometry';
-import { getDotsPath } from '../model/shapePaths';
+import { getDotsPath } from '../model/pathData';
 import { NightSky } from './NightSky';
 import { BACKGROUND_IMAGE_ID, usePageResources } from './PageResources';
 import { PageSvg, type PageProjection } from './PageSvg';

@@ -1,8 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Chunk } from '../model/document';
 import { layOutCallout, layOutText } from '../model/elementLayout';
-import { isInk, type CanvasElement } from '../model/elements';
+import type { ViewElement } from '../model/elements';
 import { PAGE_RECT } from '../model/geometry';
 import { getCalloutCornerRadius } from '../model/shapePaths';
 import { getBackingColor } from './colors';
@@ -14,13 +13,6 @@ import { getFrameStyle } from './viewStyles';
 
 /** iOS backs each text with a bitmap of its size, so a higher scale is reached by a transform. */
 const MAX_LAYOUT_SCALE = 4;
-
-/** A callout's body and text are a view; its outline is ink. */
-type ViewElement = CanvasElement<'text' | 'image' | 'linedPanel' | 'callout'>;
-
-function hasView(element: CanvasElement): element is ViewElement {
-  return !isInk(element) || element.kind === 'callout';
-}
 
 interface ElementViewProps {
   element: ViewElement;
@@ -83,31 +75,14 @@ const ElementView = memo(function ElementView({
 });
 
 interface ViewLayerProps {
-  chunks: readonly Chunk[];
+  elements: readonly ViewElement[];
   scale: number;
   /** These elements stay mounted, so that their images need not load again. */
   hiddenIds?: ReadonlySet<string>;
 }
 
-const ViewChunk = memo(function ViewChunk({
-  chunk,
-  scale,
-  hiddenIds,
-}: Omit<ViewLayerProps, 'chunks'> & { chunk: Chunk }): ReactNode {
-  return chunk.elements
-    .filter(hasView)
-    .map(element => (
-      <ElementView
-        key={element.id}
-        element={element}
-        scale={scale}
-        isHidden={hiddenIds?.has(element.id) ?? false}
-      />
-    ));
-});
-
-/** Draws the photos, panels and text of `chunks`. */
-export function ViewLayer({ chunks, scale, hiddenIds }: ViewLayerProps): ReactNode {
+/** Draws photos, panels and text, each above the one before it. */
+export function ViewLayer({ elements, scale, hiddenIds }: ViewLayerProps): ReactNode {
   const layoutScale = Math.min(scale, MAX_LAYOUT_SCALE);
   const layerStyle = {
     width: PAGE_RECT.width * layoutScale,
@@ -116,8 +91,13 @@ export function ViewLayer({ chunks, scale, hiddenIds }: ViewLayerProps): ReactNo
   };
   return (
     <View style={[styles.layer, layerStyle]}>
-      {chunks.map(chunk => (
-        <ViewChunk key={chunk.index} chunk={chunk} scale={layoutScale} hiddenIds={hiddenIds} />
+      {elements.map(element => (
+        <ElementView
+          key={element.id}
+          element={element}
+          scale={layoutScale}
+          isHidden={hiddenIds?.has(element.id) ?? false}
+        />
       ))}
     </View>
   );

@@ -1,12 +1,15 @@
 import type { LineStyle } from '../model/createElements';
 import { isInk, type Brush, type CanvasElement, type InkKind } from '../model/elements';
 import { getCenter } from '../model/geometry';
-import { formatPoint, getCalloutTail, getPolygonPath, getShapePath } from '../model/shapePaths';
+import { formatPoint, getPolygonPath } from '../model/pathData';
+import { getCalloutTail, getShapePath } from '../model/shapePaths';
 import { transformStrokePath } from '../model/strokePath';
 import { getBrushWidth } from '../model/styles';
 import { getBackingColor } from './colors';
 
 const ARROW_HALO_WIDTH = 3;
+/** In page units: the width that is on screen at the largest zoom. */
+const BATCH_CELL_SIZE = 60;
 
 /** Props of an SVG `Path`. */
 export interface InkStyle {
@@ -18,15 +21,18 @@ export interface InkStyle {
   fillOpacity?: number;
 }
 
-interface InkPath {
+export interface InkPath {
+  /** Unique on a page. */
+  key: string;
   data: string;
   style: InkStyle;
-  /** Consecutive paths with the same key look the same when they are drawn as one. */
+  /** Consecutive paths with the same `batchKey` look the same in any order, and when joined. */
   batchKey?: string;
+  /** The grid cell that holds the element's center. */
+  cellKey: string;
 }
 
-/** One or more paths, keyed by the first element among them. */
-type InkBatch = InkPath & { key: string };
+export const ROUND_ENDS = { strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
 export function getBrushStyle(brush: Brush, { color, strokeWidth }: LineStyle): InkStyle {
   const style = { stroke: color, strokeWidth: getBrushWidth(brush, strokeWidth), fill: 'none' };
@@ -47,7 +53,7 @@ export function getStarStyle(color: string): InkStyle {
   return { stroke: color, strokeWidth: 1.5, fill: color };
 }
 
-function renderInk(element: CanvasElement<InkKind>): InkPath[] {
+function renderInk(element: CanvasElement<InkKind>): Omit<InkPath, 'key' | 'cellKey'>[] {
   switch (element.kind) {
     case 'stroke': {
       const { path, scale, brush, color, strokeWidth } = element.payload;
@@ -74,26 +80,49 @@ function renderInk(element: CanvasElement<InkKind>): InkPath[] {
   }
 }
 
-// Elements are immutable, so an edit renders only the elements that it adds to a chunk.
-const pathCache = new WeakMap<CanvasElement, InkBatch[]>();
+function getCellKey(element: CanvasElement): string {
+  const { x, y } = getCenter(element);
+  return `${Math.floor(x / BATCH_CELL_SIZE)} ${Math.floor(y / BATCH_CELL_SIZE)}`;
+}
 
-function getCachedPaths(element: CanvasElement<InkKind>): InkBatch[] {
+// Elements are immutable, so an edit renders only the elements that it adds.
+const pathCache = new WeakMap<CanvasElement, InkPath[]>();
+
+function getCachedPaths(element: CanvasElement<InkKind>): InkPath[] {
   const paths =
     pathCache.get(element) ??
-    renderInk(element).map((path, index) => ({ ...path, key: `${element.id}/${index}` }));
+    renderInk(element).map((path, index) => ({
+      ...path,
+      key: `${element.id}/${index}`,
+      cellKey: getCellKey(element),
+    }));
   pathCache.set(element, paths);
   return paths;
 }
 
-/** Returns the ink among `elements` as few paths as possible, since each becomes a native view. */
-export function getInkPaths(elements: readonly CanvasElement[]): InkBatch[] {
-  const batches: InkBatch[] = [];
-  for (const path of elements.filter(isInk).flatMap(getCachedPaths)) {
-    const lastBatch = batches.at(-1);
-    if (path.batchKey !== undefined && lastBatch?.batchKey === path.batchKey) {
-      lastBatch.data += path.data;
+/** Returns the paths of the ink among `elements`. */
+export function getInkPaths(elements: readonly CanvasElement[]): InkPath[] {
+  return elements.filter(isInk).flatMap(getCachedPaths);
+}
+
+/**
+ * Joins equal pen strokes, since each path becomes a native view. A batch stays within one grid
+ * cell, so that the renderer can skip the batches that are off screen by their bounds.
+ */
+export function batchInkPaths(paths: readonly InkPath[]): InkPath[] {
+  const batches: InkPath[] = [];
+  const openBatchByCell = new Map<string, InkPath>();
+  for (const path of paths) {
+    if (path.batchKey === undefined || path.batchKey !== batches.at(-1)?.batchKey) {
+      openBatchByCell.clear();
+    }
+    const openBatch = openBatchByCell.get(path.cellKey);
+    if (openBatch) {
+      openBatch.data += path.data;
     } else {
-      batches.push({ ...path });
+      const batch = { ...path };
+      batches.push(batch);
+      openBatchByCell.set(path.cellKey, batch);
     }
   }
   return batches;

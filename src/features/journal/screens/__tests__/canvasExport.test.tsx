@@ -58,15 +58,31 @@ test('does not capture before the photos are displayed', async () => {
   expect(share.sharedFiles).toEqual([]);
 });
 
-test('says that a blank capture failed, and neither shares nor stores it', async () => {
-  const { files, share, viewCapture } = await startExport();
-  viewCapture.pixels = buildPixels({ width: 8, height: 8 }, () => [255, 255, 255]);
+describe('a blank capture', () => {
+  async function exportBlankCapture() {
+    const services = await startExport();
+    services.viewCapture.pixels = buildPixels({ width: 8, height: 8 }, () => [255, 255, 255]);
+    await finishCapture();
+    return services;
+  }
 
-  await finishCapture();
+  test('is reported as a failed export', async () => {
+    await exportBlankCapture();
 
-  expect(screen.getByText('Couldn’t export this page.')).toBeOnTheScreen();
-  expect(share.sharedFiles).toEqual([]);
-  expect(files.entries.size).toBe(0);
+    expect(screen.getByText('Couldn’t export this page.')).toBeOnTheScreen();
+  });
+
+  test('is not shared', async () => {
+    const { share } = await exportBlankCapture();
+
+    expect(share.sharedFiles).toEqual([]);
+  });
+
+  test('leaves no file', async () => {
+    const { files } = await exportBlankCapture();
+
+    expect(files.entries.size).toBe(0);
+  });
 });
 
 test('says so when a photo cannot be loaded', async () => {

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
 import { buildMediaAsset } from '../../../../../../dev/fixtures/records';
 import {
   dragBetween,
@@ -11,6 +13,7 @@ import {
 import { enterText, pressButton, runAndFlush } from '../../../../../../dev/testing/renderApp';
 import { canvasColors } from '../../../../../theme/tokens';
 import { createImage, createText } from '../../model/createElements';
+import { PAGE_RECT } from '../../model/geometry';
 
 const PHOTO = buildMediaAsset({ caption: 'Spray Park' });
 const CENTER = { x: 150, y: 200 };
@@ -44,6 +47,28 @@ test.each([
   await pressButton(`${label}, Spray Park`);
 
   expect(screen.getByRole('img', { name: `${label}: Spray Park` })).toBeVisible();
+});
+
+test('a very tall photo is added at the usual height', async () => {
+  const services = await renderEditor([], {
+    mediaAssets: [buildMediaAsset({ width: 100, height: 2560, caption: 'Falls' })],
+  });
+
+  await pressButton('Photo');
+  await pressButton('Photo, Falls');
+
+  expect(readSavedElements(services)[0].height).toBeCloseTo(190, -1.5);
+});
+
+test('a snapshot in a narrow frame shows the 85% of its width that holds the attribution', async () => {
+  const snapshot = buildMediaAsset({ kind: 'mapSnapshot', width: 800, height: 800 });
+  const image = { ...createImage(snapshot, CENTER, 300, { borderWidth: 0 }), width: 85 };
+
+  await renderEditor([image], { mediaAssets: [snapshot] });
+
+  const frame = screen.getByRole('img', { name: 'Map snapshot' });
+  const { style } = within(frame).UNSAFE_getByType(Image).props;
+  expect(StyleSheet.flatten(style).maxHeight).toBeCloseTo(100);
 });
 
 test('a deleted photo leaves a placeholder', async () => {
@@ -123,6 +148,18 @@ test('the text tool writes several lines', async () => {
   expect(readSavedElements(services)).toMatchObject([
     { payload: { text: 'Stars over\nGolden Lakes' } },
   ]);
+});
+
+test('text that starts at the bottom edge stays on the page', async () => {
+  const services = await renderEditor();
+  await selectOption('Text');
+
+  await tapAt({ x: 40, y: PAGE_RECT.height });
+  await enterText('Text', 'Fog');
+  await pressButton('Done');
+
+  const [text] = readSavedElements(services);
+  expect(text.y + text.height).toBeCloseTo(PAGE_RECT.height);
 });
 
 test('clearing a text removes it', async () => {

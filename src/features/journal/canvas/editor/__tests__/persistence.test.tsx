@@ -59,24 +59,45 @@ test('an edit and its undo each increment the revision', async () => {
   expect(findCanvas(database, CANVAS.id)?.revision).toBe(CANVAS.revision + 2);
 });
 
-test('drawing on a page with an unreadable element shows the others, keeps its row and says so', async () => {
+describe('a page with an unreadable element', () => {
   const unreadableRow = { ...buildElementRows(CANVAS.id, [STAR])[0], payload: '{"color":' };
-  const { database } = await renderEditor([STAR], { canvasElements: [unreadableRow] });
+  const renderDamagedPage = () => renderEditor([STAR], { canvasElements: [unreadableRow] });
 
-  await drawStroke();
+  test('shows the other elements', async () => {
+    await renderDamagedPage();
 
-  expect(queryPageByTestId('ink')).toHaveLength(2);
-  expect(listCanvasElements(database, CANVAS.id)).toContainEqual(unreadableRow);
-  expect(screen.getByText('1 item can’t be shown')).toBeVisible();
+    expect(queryPageByTestId('ink')).toHaveLength(1);
+  });
+
+  test('shows a notice', async () => {
+    await renderDamagedPage();
+
+    expect(screen.getByText('1 item can’t be shown')).toBeVisible();
+  });
+
+  test('keeps the row after a stroke', async () => {
+    const { database } = await renderDamagedPage();
+
+    await drawStroke();
+
+    expect(listCanvasElements(database, CANVAS.id)).toContainEqual(unreadableRow);
+  });
 });
 
-test('a failed write is rolled back, and its stroke stays on screen', async () => {
+test('a failed write is rolled back', async () => {
   const services = await renderEditor();
   failWrites(services);
 
   await drawStroke();
 
   expect(readSavedElements(services)).toEqual([]);
+});
+
+test('a stroke whose write failed stays on screen as not saved', async () => {
+  failWrites(await renderEditor());
+
+  await drawStroke();
+
   expect(queryPageByTestId('ink')).toHaveLength(1);
   expect(screen.getByText('Day 3 · Not saved')).toBeVisible();
 });

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { addJitter, sampleLine } from '../../../../../../dev/fixtures/canvasElements';
+import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { addJitter, PEN_STYLE, sampleLine } from '../../../../../../dev/fixtures/canvasElements';
 import { createRandom } from '../../../../../../dev/fixtures/createRandom';
 import { buildMediaAsset, buildTrip } from '../../../../../../dev/fixtures/records';
 import {
@@ -19,7 +20,7 @@ import {
   restartApp,
 } from '../../../../../../dev/testing/renderApp';
 import { canvasColors } from '../../../../../theme/tokens';
-import { createImage, createStar } from '../../model/createElements';
+import { createCallout, createImage, createStar } from '../../model/createElements';
 import type { CanvasElement } from '../../model/elements';
 import { getLineVertices } from '../../model/hitTesting';
 
@@ -68,6 +69,19 @@ test('a new callout asks for its text', async () => {
   await pressButton('Done');
 
   expect(screen.getByRole('img', { name: 'Callout: North is this way' })).toBeVisible();
+});
+
+test('a callout is drawn above a photo that was added later', async () => {
+  const photo = buildMediaAsset();
+  const callout = createCallout({ ...POINT, width: 120, height: 60 }, POINT, 'Camp', PEN_STYLE);
+
+  await renderEditor([callout, createImage(photo, POINT, 200)], {
+    ...SHAPES_PAGE,
+    mediaAssets: [photo],
+  });
+
+  const views = within(screen.getByTestId('canvas-page')).getAllByRole('img');
+  expect(views.map(view => view.props['aria-label'])).toEqual(['Photo', 'Callout: Camp']);
 });
 
 test('pausing the smoothing pen snaps a shaky stroke to a line', async () => {
@@ -127,7 +141,7 @@ test('the clipboard pastes into another canvas', async () => {
   ]);
 });
 
-test('a photo is left out of a paste into another trip', async () => {
+async function pasteStarAndPhotoIntoOtherTrip() {
   const otherTrip = buildTrip({ id: 'other-trip', name: 'Timberline' });
   const target = buildCapturedCanvas({ tripId: otherTrip.id });
   const services = await renderEditor([STARS[0], createImage(buildMediaAsset(), POINT, 60)], {
@@ -145,7 +159,19 @@ test('a photo is left out of a paste into another trip', async () => {
 
   await pressButton('Page menu');
   await pressButton('Paste');
+  return readSavedElements(services, target.id);
+}
 
-  expect(readSavedElements(services, target.id)).toMatchObject([{ kind: 'star' }]);
-  expect(screen.getByText('Photos from another trip can’t be pasted here.')).toBeOnTheScreen();
+test('a photo is left out of a paste into another trip', async () => {
+  const pastedElements = await pasteStarAndPhotoIntoOtherTrip();
+
+  expect(pastedElements).toMatchObject([{ kind: 'star' }]);
+});
+
+test('a paste that leaves out a photo announces it', async () => {
+  await pasteStarAndPhotoIntoOtherTrip();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Photos from another trip can’t be pasted here.',
+  );
 });

@@ -11,17 +11,7 @@ import {
 } from '../../../../../../dev/fixtures/canvasElements';
 import { createRandom } from '../../../../../../dev/fixtures/createRandom';
 import { buildTrip } from '../../../../../../dev/fixtures/records';
-import {
-  CANVAS,
-  dragBetween,
-  fireTouches,
-  openCanvas,
-  pressAlong,
-  queryPageByTestId,
-  renderEditor,
-  runTouches,
-  selectOption,
-} from '../../../../../../dev/testing/canvasEditor';
+import { CANVAS, dragBetween, fireTouches, openCanvas, pressAlong, queryPageByTestId, renderEditor, runTouches, selectOption, tapAt } from '../../../../../../dev/testing/canvasEditor';
 import { createTestServices } from '../../../../../../dev/testing/createTestServices';
 import { openTrip } from '../../../../../../dev/testing/renderApp';
 import { createStar, createText } from '../../model/createElements';
@@ -116,6 +106,19 @@ test('dragging a selection renders no unselected element again', async () => {
   await dragBetween(STAR_CENTER, END);
 
   expect(listUnselectedProps().filter(props => !propsBeforeDrag.includes(props))).toEqual([]);
+});
+
+test('committing a stroke renders no other ink again', async () => {
+  await renderEditor(DRAFTS);
+  await tapAt(END);
+  const listInkProps = () => queryPageByTestId('ink').map(path => path.props);
+  const initialProps = listInkProps();
+
+  await dragBetween(STAR_CENTER, END);
+
+  expect(listInkProps().filter(props => initialProps.includes(props))).toHaveLength(
+    initialProps.length,
+  );
 });
 
 test('committing a stroke writes its row and the revision', async () => {

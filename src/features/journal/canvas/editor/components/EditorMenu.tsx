@@ -3,11 +3,11 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mouse-pointer';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ActionSheet, type SheetAction } from '../../../../../components/modals/ActionSheet';
 import { copySelection, pasteClipboard, useHasClipboardContent } from '../state/clipboard';
-import { useEditor, useEditorState, useHasUnsavedEdits } from '../state/editor';
+import { useEditor, useEditorState, useHasUnsavedEdits, useIsPageEmpty } from '../state/editor';
 import { selectAll } from '../state/selectionCommands';
 
 interface EditorMenuProps {
@@ -24,7 +24,7 @@ export function EditorMenu({
   onClose,
 }: EditorMenuProps): ReactNode {
   const editor = useEditor();
-  const isEmpty = useEditorState(state => state.history.document.length === 0);
+  const isEmpty = useIsPageEmpty();
   const hasSelection = useEditorState(state => state.selection.length > 0);
   const hasClipboardContent = useHasClipboardContent();
   const hasUnsavedEdits = useHasUnsavedEdits();
@@ -54,7 +54,7 @@ export function EditorMenu({
     ...(editor.isReadOnly ? [] : editActions),
     // An export is drawn from the database, so it would lack the unsaved edits.
     { icon: Share, label: 'Export as image', isDisabled: hasUnsavedEdits, onPress: onExport },
-    { icon: Trash2, label: 'Delete page', isDestructive: true, onPress: onDelete },
+    { icon: Trash, label: 'Delete page', isDestructive: true, onPress: onDelete },
   ];
 
   return <ActionSheet title={editor.canvas.title} actions={actions} onClose={onClose} />;

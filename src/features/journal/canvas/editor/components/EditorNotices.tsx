@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../../../components/ui/Banner';
-import { flushEdits } from '../state/editCommands';
+import { retryUnsavedEdits } from '../state/editCommands';
 import { useEditor, useHasUnsavedEdits } from '../state/editor';
 
 export function EditorNotices({ unreadableCount }: { unreadableCount: number }): ReactNode {
@@ -19,7 +19,7 @@ export function EditorNotices({ unreadableCount }: { unreadableCount: number }):
           icon={CircleAlert}
           title="Couldn’t save your latest changes"
           message="They’re still on the page. Check that your phone has free storage."
-          action={{ label: 'Retry', onPress: () => flushEdits(editor) }}
+          action={{ label: 'Retry', onPress: () => retryUnsavedEdits(editor) }}
           style={styles.banner}
         />
       )}

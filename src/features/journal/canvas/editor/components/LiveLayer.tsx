@@ -6,17 +6,16 @@ import { isPenTool, type DragContext } from '../../model/drag';
 import { getPreviewPath } from '../../model/dragPreview';
 import type { Brush } from '../../model/elements';
 import { getCorners } from '../../model/geometry';
-import { getPolygonPath } from '../../model/shapePaths';
+import { getPolygonPath } from '../../model/pathData';
 import { getLineStyle } from '../../model/toolDrags';
 import { getSelectionColor } from '../../rendering/colors';
-import { getBrushStyle, getStarStyle, type InkStyle } from '../../rendering/inkPaths';
+import { getBrushStyle, getStarStyle, ROUND_ENDS, type InkStyle } from '../../rendering/inkPaths';
 import { PageSvg, type PageProjection } from '../../rendering/PageSvg';
 import { ERASER_RADIUS } from '../hooks/useDragHandlers';
 import type { GestureState } from '../hooks/useGestureState';
 import { useEditor, useEditorState } from '../state/editor';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
-const ROUND_ENDS = { strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 /** Wide enough to cover the widest pen. */
 const ERASED_INK_MASK_WIDTH = 8;
 

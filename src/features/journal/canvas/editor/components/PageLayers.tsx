@@ -1,16 +1,17 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 import { canvasColors, radii, shadows } from '../../../../../theme/tokens';
-import { applyEdit, createDocument } from '../../model/document';
+import { createDocument, listViewElements } from '../../model/document';
 import type { DragContext } from '../../model/drag';
-import { isInk } from '../../model/elements';
 import { InkLayer } from '../../rendering/InkLayer';
 import { PageBackground } from '../../rendering/PageBackground';
 import type { PageProjection } from '../../rendering/PageSvg';
 import { ViewLayer } from '../../rendering/ViewLayer';
 import type { GestureState } from '../hooks/useGestureState';
-import { useEditor, useEditorState } from '../state/editor';
+import { useEditor, useEditorState, useIsPageEmpty } from '../state/editor';
 import { AccessiblePage } from './AccessiblePage';
+import { CommittedInk } from './CommittedInk';
 import { DraggedLayer } from './DraggedLayer';
 import { EmptyPageHint } from './EmptyPageHint';
 import { LiveLayer } from './LiveLayer';
@@ -27,21 +28,16 @@ interface PageLayersProps {
  */
 export function PageLayers({ projection, context, gestureState }: PageLayersProps): ReactNode {
   const { canvas, isReadOnly } = useEditor();
-  const document = useEditorState(state => state.history.document);
+  const isEmpty = useIsPageEmpty();
+  const viewElements = useEditorState(
+    useShallow(state => listViewElements(state.history.document)),
+  );
   const selection = useEditorState(state => state.selection);
-  const selectionDrag = useEditorState(state => state.selectionDrag);
-  const isTransforming = selectionDrag === 'transform';
+  const isTransforming = useEditorState(state => state.selectionDrag === 'transform');
   const frame = context.selection?.frame;
   const { scale } = projection;
 
   const selectedChunks = useMemo(() => createDocument(selection), [selection]);
-  const inkChunks = useMemo(
-    () =>
-      selectionDrag
-        ? applyEdit(document, { removed: selection.filter(isInk), added: [] })
-        : document,
-    [document, selection, selectionDrag],
-  );
   const hiddenIds = useMemo(
     () => (isTransforming ? new Set(selection.map(element => element.id)) : undefined),
     [selection, isTransforming],
@@ -51,10 +47,8 @@ export function PageLayers({ projection, context, gestureState }: PageLayersProp
     <View testID="canvas-page" style={styles.page}>
       <PageBackground canvas={canvas} projection={projection} />
       <AccessiblePage context={context} />
-      {document.length === 0 && !isReadOnly && (
-        <EmptyPageHint gestureState={gestureState} scale={scale} />
-      )}
-      <ViewLayer chunks={document} scale={scale} hiddenIds={hiddenIds} />
+      {isEmpty && !isReadOnly && <EmptyPageHint gestureState={gestureState} scale={scale} />}
+      <ViewLayer elements={viewElements} scale={scale} hiddenIds={hiddenIds} />
       {frame && (
         // The copies mount with the selection, so that a photo has loaded before it is dragged.
         <DraggedLayer
@@ -63,11 +57,10 @@ export function PageLayers({ projection, context, gestureState }: PageLayersProp
           scale={scale}
           isVisible={isTransforming}
         >
-          <ViewLayer chunks={selectedChunks} scale={scale} />
+          <ViewLayer elements={listViewElements(selectedChunks)} scale={scale} />
         </DraggedLayer>
       )}
-      <InkLayer chunks={inkChunks.slice(0, -1)} projection={projection} />
-      <InkLayer chunks={inkChunks.slice(-1)} projection={projection} />
+      <CommittedInk projection={projection} />
       {frame && isTransforming ? (
         <DraggedLayer drag={gestureState.drag} frame={frame} scale={scale} isVisible>
           <InkLayer chunks={selectedChunks} projection={projection} />

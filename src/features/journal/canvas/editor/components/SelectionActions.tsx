@@ -5,7 +5,7 @@ import FrameIcon from 'lucide-react-native/icons/frame';
 import LayersArrowDown from 'lucide-react-native/icons/layers-arrow-down';
 import LayersArrowUp from 'lucide-react-native/icons/layers-arrow-up';
 import Lock from 'lucide-react-native/icons/lock';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -110,7 +110,7 @@ export function SelectionActions(props: SelectionActionsProps): ReactNode {
         <IconButton key={action.label} {...action} iconSize={20} />
       ))}
       <IconButton
-        icon={Trash2}
+        icon={Trash}
         label="Delete"
         color="danger"
         iconSize={20}

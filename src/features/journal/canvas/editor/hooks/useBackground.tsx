@@ -8,11 +8,9 @@ import { useErrorToast } from '../../../../../hooks/useErrorToast';
 import { useServices } from '../../../../../services/ServicesContext';
 import { getCanvasImagePath } from '../../../../../utils/tripPaths';
 import { useCanvasCapture } from '../../../hooks/useCanvasCapture';
+import { EXPORT_WIDTH_PX } from '../../../hooks/useCanvasExport';
 import type { Editor } from '../state/editor';
 import { useUpdatePage } from './useUpdatePage';
-
-/** As wide as an export, so that the background is as sharp as the shapes on it. */
-const BACKGROUND_WIDTH_PX = 1440;
 
 /** A plain background, or the Moments canvas to flatten. */
 export type BackgroundChoice = 'none' | 'nightSky' | Canvas;
@@ -52,7 +50,8 @@ export function useBackground(editor: Editor, momentsCanvases: readonly Canvas[]
       const { revision } = await captureCanvas({
         canvasId: sourceId,
         format: 'jpg',
-        widthPx: BACKGROUND_WIDTH_PX,
+        // In an export, the background is then as sharp as the shapes on it.
+        widthPx: EXPORT_WIDTH_PX,
         outputPath,
       });
       updatePage(

@@ -1,12 +1,11 @@
 import { useMemo, useRef } from 'react';
-import { scheduleOnUI } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import type { Drag } from '../../model/drag';
 import type { CanvasElement } from '../../model/elements';
 import type { Point } from '../../model/geometry';
 import { findErasedElements } from '../../model/hitTesting';
 import { getInkPaths } from '../../rendering/inkPaths';
-import { beginSelectionDrag, commitDrag } from '../state/dragCommands';
+import { beginSelectionDrag, commitDrag, endSelectionDrag } from '../state/dragCommands';
 import { commitEdit } from '../state/editCommands';
 import { listPageElements, useEditor } from '../state/editor';
 import type { GestureState } from './useGestureState';
@@ -21,6 +20,12 @@ export interface DragHandlers {
   onErase(start: Point, end: Point, scale: number): void;
   onDragFinish(drag: Drag): void;
   onDragCancel(): void;
+}
+
+function removeOldestPath<Paths extends string[]>(paths: Paths): Paths {
+  'worklet';
+  paths.shift();
+  return paths;
 }
 
 export function useDragHandlers({ pendingPaths, erasedPath }: GestureState): DragHandlers {
@@ -43,27 +48,27 @@ export function useDragHandlers({ pendingPaths, erasedPath }: GestureState): Dra
     }
   });
 
-  const resetDrag = useLatestCallback(() => {
+  function clearErasedInk(): void {
     erasedElementsRef.current.clear();
     erasedPath.set('');
-    editor.store.setState({ selectionDrag: null });
-  });
-
-  function removeOldestPreview(): void {
-    'worklet';
-    pendingPaths.set(pendingPaths.get().slice(1));
   }
+
+  const cancelDrag = useLatestCallback(() => {
+    clearErasedInk();
+    endSelectionDrag(editor);
+  });
 
   const finishDrag = useLatestCallback((drag: Drag) => {
     if (drag.kind === 'eraser') {
       markErasedInk(drag.end, drag.end, drag.scale);
       commitEdit(editor, { removed: [...erasedElementsRef.current], added: [] });
+      clearErasedInk();
     } else {
       commitDrag(editor, drag);
     }
-    resetDrag();
-    // The preview stays until the committed ink has been drawn, so that a stroke never blinks.
-    requestAnimationFrame(() => scheduleOnUI(removeOldestPreview));
+    // React commits the edit in a microtask that is already queued. Removing the preview before
+    // it would make the stroke blink, and a frame later would draw the stroke twice.
+    queueMicrotask(() => pendingPaths.modify(removeOldestPath));
   });
 
   return useMemo(
@@ -71,8 +76,8 @@ export function useDragHandlers({ pendingPaths, erasedPath }: GestureState): Dra
       onSelectionDragBegin: beginDrag,
       onErase: markErasedInk,
       onDragFinish: finishDrag,
-      onDragCancel: resetDrag,
+      onDragCancel: cancelDrag,
     }),
-    [beginDrag, markErasedInk, finishDrag, resetDrag],
+    [beginDrag, markErasedInk, finishDrag, cancelDrag],
   );
 }

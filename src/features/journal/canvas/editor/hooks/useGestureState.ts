@@ -22,7 +22,7 @@ export interface GestureState {
   /** The latest drag. It is kept after the finger lifts, until React has drawn its result. */
   drag: SharedValue<Drag | null>;
   /** The previews of finished drags that React has not drawn yet, oldest first. */
-  pendingPaths: SharedValue<readonly string[]>;
+  pendingPaths: SharedValue<string[]>;
   /** The ink that the eraser has touched in this drag. */
   erasedPath: SharedValue<string>;
   pinchStart: SharedValue<PinchStart | null>;
@@ -32,7 +32,7 @@ export interface GestureState {
 export function useGestureState(): GestureState {
   const dragStartTime = useSharedValue<number | null>(null);
   const drag = useSharedValue<Drag | null>(null);
-  const pendingPaths = useSharedValue<readonly string[]>([]);
+  const pendingPaths = useSharedValue<string[]>([]);
   const erasedPath = useSharedValue('');
   const pinchStart = useSharedValue<PinchStart | null>(null);
   const pauseTimer = useSharedValue<PauseTimer | null>(null);

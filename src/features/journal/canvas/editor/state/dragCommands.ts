@@ -68,6 +68,10 @@ export function beginSelectionDrag(editor: Editor, drag: Drag): void {
   }
 }
 
+export function endSelectionDrag({ store }: Editor): void {
+  store.setState({ selectionDrag: null });
+}
+
 function commitSelectionDrag(editor: Editor, drag: Drag): void {
   const { selection, selectionDrag } = editor.store.getState();
   switch (selectionDrag) {
@@ -110,6 +114,7 @@ function commitDrawing(editor: Editor, drag: Drag): void {
 export function commitDrag(editor: Editor, drag: Drag): void {
   if (editor.store.getState().tool === 'select') {
     commitSelectionDrag(editor, drag);
+    endSelectionDrag(editor);
   } else if (drag.kind === 'text') {
     editTextAt(editor, clampToPage(drag.start));
   } else {

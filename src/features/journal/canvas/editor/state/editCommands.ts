@@ -3,27 +3,34 @@ import { instantiateDrafts, type CanvasElement, type ElementDraft } from '../../
 import { recordEdit, stepHistory, type HistoryDirection } from '../../model/history';
 import { isLocked, type Editor } from './editor';
 
-/** Writes the edits whose write failed before, followed by `newEdits`. */
-export function flushEdits({ store, saveEdits }: Editor, newEdits: readonly Edit[] = []): void {
+/** Writes the edits whose write failed before, then `newEdits`. Returns those left unsaved. */
+function flushEdits({ store, saveEdits }: Editor, newEdits: readonly Edit[]): readonly Edit[] {
   const edits = [...store.getState().unsavedEdits, ...newEdits];
-  if (edits.length > 0) {
-    store.setState({ unsavedEdits: saveEdits(edits) ? [] : edits });
-  }
+  return saveEdits(edits) ? [] : edits;
+}
+
+export function retryUnsavedEdits(editor: Editor): void {
+  editor.store.setState({ unsavedEdits: flushEdits(editor, []) });
 }
 
 /** Applies `edit` as one undo step and one transaction. */
 export function commitEdit(editor: Editor, edit: Edit): void {
   if (edit.removed.length > 0 || edit.added.length > 0) {
-    editor.store.setState(({ history }) => ({ history: recordEdit(history, edit) }));
-    flushEdits(editor, [edit]);
+    editor.store.setState({
+      history: recordEdit(editor.store.getState().history, edit),
+      unsavedEdits: flushEdits(editor, [edit]),
+    });
   }
 }
 
 export function applyHistoryStep(editor: Editor, direction: HistoryDirection): void {
   const step = stepHistory(editor.store.getState().history, direction);
   if (step) {
-    editor.store.setState({ history: step.history, selection: [] });
-    flushEdits(editor, [step.edit]);
+    editor.store.setState({
+      history: step.history,
+      unsavedEdits: flushEdits(editor, [step.edit]),
+      selection: [],
+    });
   }
 }
 

@@ -74,6 +74,10 @@ export function useIsSelectionLocked(): boolean {
   return useEditorState(({ selection }) => selection.some(element => isLocked(editor, element)));
 }
 
+export function useIsPageEmpty(): boolean {
+  return useEditorState(state => state.history.document.length === 0);
+}
+
 export function useHasUnsavedEdits(): boolean {
   return useEditorState(state => state.unsavedEdits.length > 0);
 }

@@ -7,6 +7,8 @@ import { insertElements } from './editCommands';
 import { listPageElements, type Editor } from './editor';
 
 const IMAGE_LONG_SIDE = 190;
+/** A narrower image is cropped: at `IMAGE_LONG_SIDE` its border would leave no width for it. */
+const MIN_IMAGE_ASPECT_RATIO = 0.4;
 const IMAGE_TILT_DEGREES = 3;
 const PANEL_SIZE = { width: 200, height: 176 };
 
@@ -15,10 +17,11 @@ function moveToFreeSpace(editor: Editor, draft: ElementDraft): ElementDraft {
 }
 
 export function insertImage(editor: Editor, media: MediaAsset): void {
-  const width = IMAGE_LONG_SIDE * Math.min(media.width / media.height, 1);
+  const croppedHeight = Math.min(media.height, media.width / MIN_IMAGE_ASPECT_RATIO);
+  const width = IMAGE_LONG_SIDE * Math.min(media.width / croppedHeight, 1);
   const image = moveToFreeSpace(
     editor,
-    createImage(media, ORIGIN, width, { caption: media.caption }),
+    createImage({ ...media, height: croppedHeight }, ORIGIN, width, { caption: media.caption }),
   );
   const isOnLeftHalf = image.x + width / 2 < PAGE_RECT.width / 2;
   insertElements(editor, [

@@ -1,3 +1,4 @@
+import { clamp } from '../../../../../utils/clamp';
 import { createText } from '../../model/createElements';
 import { getNextZ } from '../../model/document';
 import {
@@ -9,6 +10,7 @@ import {
 import { PAGE_RECT, type Point } from '../../model/geometry';
 import { findElementAt } from '../../model/hitTesting';
 import { FONT_SIZES } from '../../model/styles';
+import { LINE_HEIGHT_RATIO } from '../../model/textLayout';
 import { commitEdit, selectElements } from './editCommands';
 import { listPageElements, type Editor } from './editor';
 import { listUnlockedElements } from './selectionCommands';
@@ -23,7 +25,7 @@ function createEmptyText(editor: Editor, point: Point): TextualElement {
   const fontSize = FONT_SIZES[size];
   const topLeft = {
     x: Math.min(point.x, PAGE_RECT.width - MIN_TEXT_WIDTH),
-    y: Math.max(point.y - fontSize / 2, 0),
+    y: clamp(point.y - fontSize / 2, 0, PAGE_RECT.height - fontSize * LINE_HEIGHT_RATIO),
   };
   return {
     ...createText(topLeft, '', { color, fontSize }),

@@ -33,3 +33,9 @@ test('a fast circle with 12 touch events is round', () => {
   const radii = points.map(point => getDistance(point, ORIGIN));
   expect(Math.max(...radii) - Math.min(...radii)).toBeLessThan(0.5);
 });
+
+test('the jitter of a resting finger leaves the stroke unchanged', () => {
+  const stroke = drawStroke(sampleLine(ORIGIN, LINE_END));
+
+  expect(extendStroke(stroke, { x: 100.2, y: 0.2 }, 1)).toBe(stroke);
+});

@@ -1,9 +1,15 @@
 import { buildElement, PEN_STYLE } from '../../../../../../dev/fixtures/canvasElements';
-import { createCallout, createLine, createLinedPanel, createStar } from '../createElements';
+import {
+  createCallout,
+  createLine,
+  createLinedPanel,
+  createStar,
+  createStroke,
+} from '../createElements';
 import { moveDrag, startDrag } from '../drag';
 import type { CanvasElement } from '../elements';
 import { addPoints, convertFromLocal, getCenter, getFramePoint, type Point } from '../geometry';
-import { getSelectionGeometry, type HandleKind } from '../selection';
+import { getEnclosingFrame, getSelectionGeometry, type HandleKind } from '../selection';
 import { getDragTransform, reshapeElement } from '../selectionDrags';
 import { transformElement } from '../transform';
 
@@ -104,4 +110,11 @@ test('the tail of a rotated callout follows the finger', () => {
   ) as typeof callout;
 
   expect(convertFromLocal(moved, moved.payload.tail)).toEqual(matchPoint({ x: 300, y: 100 }));
+});
+
+test('an enlarged dot can be scaled down', () => {
+  const dot = buildElement(createStroke([getCenter(RECT)], { ...PEN_STYLE, strokeWidth: 80 }));
+  const drag = moveDrag(pressHandle(dot, 'scale'), getCenter(RECT));
+
+  expect(getDragTransform(drag, getEnclosingFrame([dot])).scale).toBeCloseTo(0.5, 1);
 });
