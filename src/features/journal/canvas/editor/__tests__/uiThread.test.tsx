@@ -11,7 +11,18 @@ import {
 } from '../../../../../../dev/fixtures/canvasElements';
 import { createRandom } from '../../../../../../dev/fixtures/createRandom';
 import { buildTrip } from '../../../../../../dev/fixtures/records';
-import { CANVAS, dragBetween, fireTouches, openCanvas, pressAlong, queryPageByTestId, renderEditor, runTouches, selectOption, tapAt } from '../../../../../../dev/testing/canvasEditor';
+import {
+  CANVAS,
+  dragBetween,
+  fireTouches,
+  openCanvas,
+  pressAlong,
+  queryPageByTestId,
+  renderEditor,
+  runTouches,
+  selectOption,
+  tapAt,
+} from '../../../../../../dev/testing/canvasEditor';
 import { createTestServices } from '../../../../../../dev/testing/createTestServices';
 import { openTrip } from '../../../../../../dev/testing/renderApp';
 import { createStar, createText } from '../../model/createElements';

@@ -24,9 +24,7 @@ function getHint({ tool, selection }: EditorState, isSelectionLocked: boolean): 
   if (tool === 'eraser') {
     return 'Swipe over ink to erase it.';
   }
-  return tool === 'select' && selection.length === 0
-    ? 'Tap items or drag a box to select them.'
-    : null;
+  return tool === 'select' && selection.length === 0 ? 'Tap or drag a box to select.' : null;
 }
 
 function DotGridToggle({ isOn, onPress }: { isOn: boolean; onPress(): void }): ReactNode {
