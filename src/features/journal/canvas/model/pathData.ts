@@ -1,8 +1,13 @@
 import { roundToDigits, type Point } from './geometry';
 
-export function formatPoint({ x, y }: Point, digitCount = 2): string {
+export function formatVector({ x, y }: Point, digitCount: number): string {
   'worklet';
   return `${roundToDigits(x, digitCount)} ${roundToDigits(y, digitCount)}`;
+}
+
+export function formatPoint(point: Point): string {
+  'worklet';
+  return formatVector(point, 2);
 }
 
 export function getPolylinePath(points: readonly Point[]): string {

@@ -8,7 +8,7 @@ import {
   subtractPoints,
   type Point,
 } from './geometry';
-import { formatPoint } from './pathData';
+import { formatVector } from './pathData';
 
 // A stroke is stored as relative SVG path data, so that opening a page computes no curves:
 // `m x y` leads from the frame's center to the first vertex, and `s` has four numbers per segment.
@@ -53,10 +53,10 @@ export function encodeStrokePath(vertices: readonly Point[], tolerance: number):
     const handle = getHandle(previous, vertex, rest[index + 1] ?? vertex, tolerance);
     const end = subtractPoints(vertex, previous);
     const control = subtractPoints(end, handle);
-    return `${formatPoint(control, digitCount)} ${formatPoint(end, digitCount)}`;
+    return `${formatVector(control, digitCount)} ${formatVector(end, digitCount)}`;
   });
   const isDot = rest.every(vertex => getDistance(first, vertex) === 0);
-  return `m${formatPoint(first, digitCount)}s${isDot ? DOT_SEGMENT : segments.join(' ')}`;
+  return `m${formatVector(first, digitCount)}s${isDot ? DOT_SEGMENT : segments.join(' ')}`;
 }
 
 /** Returns the vertices of `path`, relative to the frame's center. */
@@ -78,6 +78,6 @@ export function transformStrokePath(path: string, scale: number, rotation: numbe
     return path;
   }
   return path.replace(VECTOR_PATTERN, (_, x: string, y: string) =>
-    formatPoint(rotatePoint({ x: Number(x) * scale, y: Number(y) * scale }, rotation), 3),
+    formatVector(rotatePoint({ x: Number(x) * scale, y: Number(y) * scale }, rotation), 3),
   );
 }

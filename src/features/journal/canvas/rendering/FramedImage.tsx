@@ -62,7 +62,6 @@ export function FramedImage({ image, scale }: FramedImageProps): ReactNode {
           <StoredImage
             path={media.localPath}
             cachePolicy="memory"
-
             contentPosition={media.kind === 'mapSnapshot' ? 'bottom left' : 'center'}
             onDisplay={() => onImageDisplay?.(image.id)}
             onError={() => {
