@@ -37,7 +37,7 @@ export function RestoreScreen({ navigation, route }: RootScreenProps<'Restore'>)
           type: 'warning',
           title: `Restored without ${formatCount(missingImageCount, 'photo')}`,
           message:
-            'The other phone hadn’t finished its backup. If you still have it, let it finish and restore again before you change the trip here.',
+            'The other phone deleted them, or hadn’t uploaded them yet. If it still has them, let it finish its backup and restore again before you change the trip here.',
         });
       }
     },
