@@ -23,7 +23,7 @@ export const useSheetStyles = createStyles(({ colors }) => ({
     paddingRight: 6,
     marginBottom: spacing.xs,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, backgroundColor: colors.card },
   // The height of a button at the largest font scale.
