@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.xs,
   },

@@ -125,5 +125,11 @@ export function RouteImportPreview({
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm },
-  sectionHeader: { flexWrap: 'wrap', rowGap: 0, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  sectionHeader: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
 });
