@@ -29,6 +29,7 @@
         height: 100%;
         overflow: clip;
         user-select: none;
+        background: Canvas;
       }
       .phone input,
       .phone textarea {
