@@ -118,11 +118,6 @@ export function FileImportLayout<Content>(props: FileImportLayoutProps<Content>)
   );
 }
 
-/** Holds the confirm button below a preview. */
-export function FileImportFooter({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().footer}>{children}</View>;
-}
-
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   prompt: { gap: spacing.xl, padding: spacing.lg, paddingTop: spacing.sm },
@@ -135,13 +130,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: spacing.xs,
     paddingBottom: spacing.sm,
     borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
     borderColor: colors.border,
   },
 }));

@@ -1,11 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../../components/common/Screen';
+import { ScreenFooter } from '../../../components/common/ScreenFooter';
 import { TopBar } from '../../../components/common/TopBar';
 import { Banner } from '../../../components/ui/Banner';
-import { createStyles } from '../../../theme/createStyles';
 import { spacing } from '../../../theme/tokens';
 
 interface CardScreenProps extends ComponentProps<typeof TopBar> {
@@ -18,7 +18,6 @@ interface CardScreenProps extends ComponentProps<typeof TopBar> {
 
 /** The frame that the backup screens share. */
 export function CardScreen({ failure, footer, children, ...topBar }: CardScreenProps): ReactNode {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
 
@@ -29,7 +28,7 @@ export function CardScreen({ failure, footer, children, ...topBar }: CardScreenP
         {children}
       </ScrollView>
       {footer ? (
-        <View style={styles.footer}>
+        <ScreenFooter>
           {failure?.message ? (
             <Banner
               tone="danger"
@@ -39,19 +38,12 @@ export function CardScreen({ failure, footer, children, ...topBar }: CardScreenP
             />
           ) : null}
           {footer}
-        </View>
+        </ScreenFooter>
       ) : null}
     </Screen>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-}));
+});

@@ -5,7 +5,7 @@ import Rows3 from 'lucide-react-native/icons/rows-3';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FileImportFooter } from '../../../components/common/FileImportLayout';
+import { ScreenFooter } from '../../../components/common/ScreenFooter';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { IconTile } from '../../../components/ui/IconTile';
@@ -158,13 +158,13 @@ export function GearImportPreview({
           </Text>
         }
       />
-      <FileImportFooter>
+      <ScreenFooter>
         <Button
           label={isAnswered ? importLabel : 'Answer above to import'}
           isDisabled={!isAnswered || items.length === 0}
           onPress={() => onImport(items)}
         />
-      </FileImportFooter>
+      </ScreenFooter>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { FileImportFooter } from '../../../../components/common/FileImportLayout';
+import { ScreenFooter } from '../../../../components/common/ScreenFooter';
 import { Banner } from '../../../../components/ui/Banner';
 import { Button } from '../../../../components/ui/Button';
 import { useFormatters } from '../../../../hooks/useFormatters';
@@ -42,7 +42,7 @@ export function RouteImportFooter({
 
   const actionLabel = getActionLabel();
   return (
-    <FileImportFooter>
+    <ScreenFooter>
       {newWaypoints.length > allowedCount && (
         <Banner
           tone="primary"
@@ -64,6 +64,6 @@ export function RouteImportFooter({
         isLoading={isImporting}
         onPress={() => onImport(routeImport)}
       />
-    </FileImportFooter>
+    </ScreenFooter>
   );
 }
